@@ -1,0 +1,3 @@
+import type { Translation } from '../Translation';
+
+export const training: Translation<'training'> = {};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const favoritesSlice = createSlice({ name: 'favorites', initialState: {}, reducers: {} });

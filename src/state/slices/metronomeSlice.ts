@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const metronomeSlice = createSlice({ name: 'metronome', initialState: {}, reducers: {} });

@@ -1,0 +1,16 @@
+export type PlaybackStatus = 'idle' | 'countIn' | 'playing';
+
+export type PlaybackSource = { kind: 'metronome' } | { kind: 'exercise'; exerciseId: string };
+
+/** The controls on one exercise card. */
+export interface ExerciseOptions {
+  bpm: number;
+  isClickOn: boolean;
+  isSwapped: boolean;
+}
+
+/** A reading of the audio clock and the `performance.now()` time at which it was true. */
+export interface ClockAnchor {
+  audioSeconds: number;
+  monotonicMs: number;
+}
