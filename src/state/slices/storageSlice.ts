@@ -1,3 +1,37 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ReadFailure, StorageArea, StorageAreaStatus } from '../../types/storage';
+import { resetAllData } from '../resetAllData';
 
-export const storageSlice = createSlice({ name: 'storage', initialState: {}, reducers: {} });
+const OK_STATUS: StorageAreaStatus = { readFailure: null, hasUnsavedChanges: false };
+
+const initialState: Record<StorageArea, StorageAreaStatus> = {
+  settings: OK_STATUS,
+  presets: OK_STATUS,
+  favorites: OK_STATUS,
+  log: OK_STATUS,
+};
+
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState,
+  reducers: {
+    setReadFailure(
+      state,
+      { payload }: PayloadAction<{ area: StorageArea; readFailure: ReadFailure | null }>,
+    ) {
+      state[payload.area].readFailure = payload.readFailure;
+    },
+    setSaveResult(state, { payload }: PayloadAction<{ area: StorageArea; isSaved: boolean }>) {
+      state[payload.area].hasUnsavedChanges = !payload.isSaved;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(resetAllData, () => initialState);
+  },
+  selectors: {
+    selectStorageStatus: (state, area: StorageArea) => state[area],
+  },
+});
+
+export const { setReadFailure, setSaveResult } = storageSlice.actions;
+export const { selectStorageStatus } = storageSlice.selectors;
