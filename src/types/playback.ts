@@ -14,3 +14,10 @@ export interface ClockAnchor {
   audioSeconds: number;
   monotonicMs: number;
 }
+
+/** A stretch of reference playback at one tempo. The count-in is not part of it. */
+export interface PlayedInterval {
+  exerciseId: string;
+  bpm: number;
+  durationSeconds: number;
+}
