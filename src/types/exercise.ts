@@ -19,9 +19,37 @@ export interface StrokeEvent {
   barIndex: number;
 }
 
+/** One engraved note or rest. A note with slashes stands for several strokes. */
+export interface WrittenNote {
+  tick: number;
+  /** Notes of this value in a whole note: 4 is a quarter note. */
+  value: number;
+  isDotted: boolean;
+  isRest: boolean;
+  slashCount: number;
+  /** True when a tie joins this note to the next. */
+  isTied: boolean;
+}
+
+/** Covers the notes in [startTick, endTick). */
+export interface WrittenTuplet {
+  startTick: number;
+  endTick: number;
+  numeral: number;
+}
+
+/** A repeated run of strokes. The figures of an exercise cover its events in order. */
+export interface Figure {
+  strokeCount: number;
+  repeatCount: number;
+  /** True when every second repetition swaps the hands. */
+  isAlternating: boolean;
+}
+
 export interface Exercise {
+  /** Stored in favourites and practice logs, so it never changes. */
   id: string;
-  category: string;
+  category: CategoryId;
   title: LocalizedText;
   explanation: LocalizedText;
   suggestedBpm: number;
@@ -31,10 +59,34 @@ export interface Exercise {
   isRudiment: boolean;
   rudimentNo: number | null;
   order: number;
+  /** Strokes in each roll of a counted roll, such as 5 for the five stroke roll. */
+  rollStrokeCount: number | null;
+  figures: Figure[];
+  notes: WrittenNote[];
+  tuplets: WrittenTuplet[];
 }
 
+export type CategoryId =
+  | 'roll'
+  | 'diddle'
+  | 'flam'
+  | 'drag'
+  | 'one-hand'
+  | 'weak-hand-lead'
+  | 'mirrored'
+  | 'paradiddle-variation'
+  | 'odd-tuplet'
+  | 'herta'
+  | 'speed-burst';
+
 export interface Category {
-  id: string;
+  id: CategoryId;
   title: LocalizedText;
+  description: LocalizedText;
   order: number;
+}
+
+export interface ExerciseLibrary {
+  categories: Category[];
+  exercises: Exercise[];
 }
