@@ -1,1 +1,24 @@
-export const common = {};
+export const common = {
+  tabs: {
+    MetronomeTab: 'Metronome',
+    PracticeTab: 'Practice',
+    LogTab: 'Log',
+    SettingsTab: 'Settings',
+  },
+  back: 'Back',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  done: 'Done',
+  save: 'Save',
+  start: 'Start',
+  stop: 'Stop',
+  undo: 'Undo',
+  tempo: 'Tempo',
+  nowPlaying: 'Playing · {{bpm}} BPM',
+  increase: 'Increase {{name}}',
+  decrease: 'Decrease {{name}}',
+  enterValue: 'Enter {{name}}',
+  aboveMaximum: '{{name}} can be at most {{max}}',
+  belowMinimum: '{{name}} must be at least {{min}}',
+  notANumber: '{{name}} takes a number from {{min}} to {{max}}',
+};

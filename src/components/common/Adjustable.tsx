@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { type AccessibilityActionEvent, View, type ViewProps } from 'react-native';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+
+interface AdjustableProps extends ViewProps {
+  name: string;
+  valueText: string;
+  onStep: (delta: 1 | -1) => void;
+  onActivate: () => void;
+}
+
+/** Presents its children to a screen reader as one value that swiping up and down changes. */
+export function Adjustable({
+  name,
+  valueText,
+  onStep,
+  onActivate,
+  ...viewProps
+}: AdjustableProps): ReactElement {
+  function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') onActivate();
+    else onStep(actionName === 'increment' ? 1 : -1);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={name}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={handleAction}
+      {...viewProps}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactElement, type Ref, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { Range } from '../../constants/limits';
+import { FONTS } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { parseTypedInteger } from '../../utils/parseTypedInteger';
+import { clampToRange } from '../../utils/range';
+import { showToast } from '../../utils/showToast';
+
+interface NumberInputProps extends Pick<TextInputProps, 'style' | 'autoFocus'> {
+  /** Names the value in the accessible label and in the limit toast. */
+  name: string;
+  /** Shown until the user types. */
+  valueText: string;
+  range: Range;
+  onCommit: (value: number) => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+/** An integer field that is read when it loses focus, and clamped with a toast. */
+export function NumberInput({
+  name,
+  valueText,
+  range,
+  onCommit,
+  onBlur,
+  style,
+  ...inputProps
+}: NumberInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [draft, setDraft] = useState<string | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  // Android's back button hides the keypad without blurring the field.
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isFocused]);
+
+  function commitText(text: string): void {
+    const typedValue = parseTypedInteger(text);
+    if (typedValue === null) {
+      showToast({ message: t('common.notANumber', { name, ...range }) });
+      return;
+    }
+    if (typedValue > range.max)
+      showToast({ message: t('common.aboveMaximum', { name, ...range }) });
+    if (typedValue < range.min)
+      showToast({ message: t('common.belowMinimum', { name, ...range }) });
+    onCommit(clampToRange(typedValue, range));
+  }
+
+  function handleBlur(): void {
+    if (draft) commitText(draft);
+    setDraft(null);
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <TextInput
+      aria-label={t('common.enterValue', { name })}
+      value={draft ?? valueText}
+      onChangeText={setDraft}
+      onFocus={() => setIsFocused(true)}
+      onBlur={handleBlur}
+      inputMode="numeric"
+      returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
+      selectTextOnFocus
+      disableFullscreenUI
+      allowFontScaling={false}
+      cursorColor={colors.primary}
+      style={[styles.input, { color: isFocused ? colors.primary : colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    padding: 0,
+    fontFamily: FONTS.numeral,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

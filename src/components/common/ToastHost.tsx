@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import type { ToastContent } from '../../utils/showToast';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const SLIDE_DURATION_MS = 180;
+const TONE_ICONS = {
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  error: 'warning',
+} as const;
+
+function ToastCard({ message, tone = 'info', action }: ToastContent): ReactElement {
+  const { colors } = useTheme();
+
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+      <Icon name={TONE_ICONS[tone]} color="background" />
+      <AppText
+        role="alert"
+        variant="label"
+        color="background"
+        maxScale={1.5}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="tonal"
+          size="small"
+          onPress={runAction}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  app: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+
+  return (
+    <Toast
+      type="app"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.sm}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '92%',
+    minHeight: MIN_TARGET_SIZE + SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+  },
+  message: { flexShrink: 1, maxWidth: 440 },
+  action: { marginRight: -10 },
+});

@@ -1,0 +1,3 @@
+export function ExerciseProgressScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogScreen(): null {
+  return null;
+}

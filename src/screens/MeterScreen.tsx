@@ -1,0 +1,3 @@
+export function MeterScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PolyScreen(): null {
+  return null;
+}

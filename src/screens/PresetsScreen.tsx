@@ -1,0 +1,3 @@
+export function PresetsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SoundScreen(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+// React Navigation requires type aliases here: an interface has no implicit index signature.
+
+export type PracticeStackParams = {
+  Practice: undefined;
+  Category: { categoryId: string };
+};
+
+export type LogStackParams = {
+  Log: undefined;
+  ExerciseProgress: { exerciseId: string };
+};
+
+export type SettingsStackParams = {
+  Settings: undefined;
+  About: undefined;
+};
+
+export type TabParams = {
+  MetronomeTab: undefined;
+  PracticeTab: NavigatorScreenParams<PracticeStackParams> | undefined;
+  LogTab: NavigatorScreenParams<LogStackParams> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+/** Every route after `Tabs` is a sheet. */
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Meter: undefined;
+  Training: undefined;
+  Poly: undefined;
+  Sound: undefined;
+  Presets: undefined;
+  /** Edits `entryId`, or adds an entry for `exerciseId`, or asks for the exercise. */
+  LogEntry: { entryId?: string; exerciseId?: string };
+};
+
+/** A screen can navigate to the routes of its own stack, to any tab and to any sheet. */
+export type AppRouteParams = RootStackParams &
+  TabParams &
+  PracticeStackParams &
+  LogStackParams &
+  SettingsStackParams;
