@@ -35,8 +35,14 @@ export function getPrimaryLevels(state: MetronomeState): AccentLevel[] {
 
 /** Returns the levels of polyrhythm layer B or of the second meter. Empty when poly is off. */
 export function getSecondaryLevels({ poly }: MetronomeState): AccentLevel[] {
-  if (poly.mode === 'none') return [];
-  return getGroupingAccents([poly.mode === 'rhythm' ? poly.b : poly.meter2.num]);
+  switch (poly.mode) {
+    case 'none':
+      return [];
+    case 'rhythm':
+      return Array.from({ length: poly.b }, () => 'normal');
+    case 'meter':
+      return getGroupingAccents([poly.meter2.num]);
+  }
 }
 
 /** Returns the accent practice pattern that accents the beats which are accented now. */

@@ -43,11 +43,15 @@ export function getGrid(state: MetronomeState): Grid {
   };
 }
 
-/** Returns true when only the beats sound, because subdivisions at `bpm` are under 2 ms apart. */
-export function isSubdivisionTooDense(state: MetronomeState, bpm: number): boolean {
-  const { beatCount, offsets } = getGrid(state);
+/** Returns the shortest beat in which the subdivisions of `grid` sound. */
+export function getMinSubdividedBeatSeconds({ offsets }: Grid): number {
   // A feel only delays onsets, so no gap is shorter than the one before the next beat.
   const shortestGapBeats = 1 - Math.max(...offsets);
-  const beatSeconds = getBarDurationSeconds(bpm, state) / beatCount;
-  return shortestGapBeats * beatSeconds < MIN_SUBDIVISION_GAP_SECONDS - TIME_TOLERANCE_SECONDS;
+  return MIN_SUBDIVISION_GAP_SECONDS / shortestGapBeats - TIME_TOLERANCE_SECONDS;
+}
+
+/** Returns true when only the beats sound, because subdivisions at `bpm` are under 2 ms apart. */
+export function isSubdivisionTooDense(state: MetronomeState, bpm: number): boolean {
+  const grid = getGrid(state);
+  return getBarDurationSeconds(bpm, state) / grid.beatCount < getMinSubdividedBeatSeconds(grid);
 }

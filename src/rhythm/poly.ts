@@ -15,7 +15,8 @@ function getGreatestCommonDivisor(left: number, right: number): number {
   return right === 0 ? left : getGreatestCommonDivisor(right, left % right);
 }
 
-function getSixteenthCount({ num, den }: Meter): number {
+/** Returns the length of one bar in sixteenth notes, an integer in every meter. */
+export function getSixteenthCount({ num, den }: Meter): number {
   return (num * 16) / den;
 }
 

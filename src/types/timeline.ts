@@ -58,9 +58,35 @@ export interface Timeline {
   getPosition: (seconds: number) => Position;
 }
 
+/**
+ * Where a metronome timeline starts, and all that it inherits from the playback before it.
+ * Bar index 0 is bar 1, and count-in bars have negative indices.
+ */
+export interface TimelineOrigin {
+  countInBars: number;
+  /** Nothing sounds before this time, which can be in the middle of bar `barIndex`. */
+  startSeconds: number;
+  barIndex: number;
+  /** When bar `barIndex` would have started had all of it been played at `bpm`. */
+  barStartSeconds: number;
+  bpm: number;
+  /** Whether the bars before `dropStartBarIndex` are silent. */
+  isMuted: boolean;
+  isModulated: boolean;
+  /** The bar on whose downbeat the secondary layer has its first beat. */
+  polyStartBarIndex: number;
+  /** The first bar that click drop counts. */
+  dropStartBarIndex: number;
+  /** The first bar that the build counts, or null once a modulation has ended it. */
+  buildStartBarIndex: number | null;
+  /** The first bar that the modulation counts. */
+  modulationStartBarIndex: number;
+}
+
 export interface MetronomeTimeline extends Timeline {
   kind: 'metronome';
   state: MetronomeState;
+  origin: TimelineOrigin;
   getTrainerProgress: (seconds: number) => TrainerProgress;
 }
 
@@ -73,4 +99,6 @@ export interface ExerciseSetup extends ExerciseOptions {
 export interface ExerciseTimeline extends Timeline {
   kind: 'exercise';
   setup: ExerciseSetup;
+  /** The count-in and the quarter notes that the strokes follow. */
+  clickTimeline: MetronomeTimeline;
 }

@@ -33,6 +33,7 @@ import type {
 } from '../../types/metronome';
 import type { Preset } from '../../types/userData';
 import { clampToRange } from '../../utils/range';
+import { resetAllData } from '../resetAllData';
 
 /** Applies `changes` that can alter the sounding grid, and fits the accent pattern to the result. */
 function applyGridChanges(state: MetronomeState, changes: Partial<MetronomeState>): void {
@@ -155,6 +156,9 @@ export const metronomeSlice = createSlice({
       const { hapticsPhone, hapticsWatch, liveStatus } = state;
       return { ...preset.state, hapticsPhone, hapticsWatch, liveStatus };
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(resetAllData, () => DEFAULT_METRONOME_STATE);
   },
   selectors: {
     selectMetronome: (state) => state,
