@@ -32,3 +32,9 @@ export interface Settings {
   countInBars: number;
   keepAwake: boolean;
 }
+
+/** The settings together with what the home screen showed last. */
+export interface StoredSettings extends Settings {
+  lastState: MetronomeState;
+  openPresetId: string | null;
+}

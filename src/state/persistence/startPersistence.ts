@@ -1,0 +1,149 @@
+import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { APP_KEY_PREFIX } from '../../services/storage/storageKeys';
+import type { Language } from '../../types/language';
+import { STORAGE_AREAS, type StorageArea } from '../../types/storage';
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import { resetAllData } from '../resetAllData';
+import { setLanguage } from '../slices/settingsSlice';
+import { selectStorageStatus, setReadFailure, setSaveResult } from '../slices/storageSlice';
+import type { AppStore } from '../store';
+import { createAreaBindings } from './createAreaBindings';
+import { subscribeToEdits } from './subscribeToEdits';
+
+export const SAVE_DEBOUNCE_MS = 500;
+
+interface PersistenceOptions {
+  store: AppStore;
+  storage: KeyValueStorage;
+  /** Used until a language is stored, and again after a reset. */
+  defaultLanguage: Language;
+  onSaveFailure: (area: StorageArea) => void;
+}
+
+/** No method rejects. Each boolean says whether the operation succeeded. */
+export interface Persistence {
+  waitUntilLoaded: () => Promise<void>;
+  /** Says whether the edits dispatched so far reached the device. */
+  waitUntilSaved: (area: StorageArea) => Promise<boolean>;
+  /** Saves now instead of after the debounce. */
+  flush: () => Promise<void>;
+  /** Reads the failed keys again, merges them into the store, and saves what is unsaved. */
+  retryArea: (area: StorageArea) => Promise<boolean>;
+  /** Removes the keys that still fail after one more read. */
+  discardUnreadable: (area: StorageArea) => Promise<boolean>;
+  /** Removes every key, then resets the store. If a removal fails, the store keeps its data. */
+  removeAllData: () => Promise<boolean>;
+  stop: () => void;
+}
+
+function isFulfilled(promise: Promise<void>): Promise<boolean> {
+  return promise.then(
+    () => true,
+    () => false,
+  );
+}
+
+/**
+ * Loads the stored data into `store`, then saves each edit. All storage work goes through one
+ * queue, so nothing is written before loading ends and no write in flight can outlive a reset.
+ */
+export function startPersistence({
+  store,
+  storage,
+  defaultLanguage,
+  onSaveFailure,
+}: PersistenceOptions): Persistence {
+  store.dispatch(setLanguage(defaultLanguage));
+  const enqueueTask = createTaskQueue();
+  let bindings = createAreaBindings(store, storage);
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function isSaved(area: StorageArea): boolean {
+    return !selectStorageStatus(store.getState(), area).hasUnsavedChanges;
+  }
+
+  async function loadArea(area: StorageArea): Promise<boolean> {
+    await bindings[area].load();
+    const readFailure = bindings[area].areaStorage.getReadFailure();
+    store.dispatch(setReadFailure({ area, readFailure }));
+    return readFailure === null;
+  }
+
+  async function loadAllAreas(): Promise<void> {
+    await Promise.all(STORAGE_AREAS.map(loadArea));
+  }
+
+  async function saveArea(area: StorageArea): Promise<boolean> {
+    store.dispatch(setSaveResult({ area, isSaved: await isFulfilled(bindings[area].save()) }));
+    return isSaved(area);
+  }
+
+  /** Retries earlier failures too, but reports one again only if its area is `editedArea`. */
+  async function saveAllAreas(editedArea?: StorageArea): Promise<void> {
+    clearTimeout(debounceTimer);
+    for (const area of STORAGE_AREAS) {
+      const shouldReportFailure = isSaved(area) || area === editedArea;
+      if (!(await saveArea(area)) && shouldReportFailure) onSaveFailure(area);
+    }
+  }
+
+  async function retryArea(area: StorageArea): Promise<boolean> {
+    const isLoaded = await loadArea(area);
+    return (await saveArea(area)) && isLoaded;
+  }
+
+  async function removeFailedKeys(area: StorageArea): Promise<void> {
+    const { areaStorage } = bindings[area];
+    for (const key of areaStorage.getFailedKeys()) await areaStorage.removeKey(key);
+  }
+
+  async function discardUnreadable(area: StorageArea): Promise<boolean> {
+    await loadArea(area);
+    return (await isFulfilled(removeFailedKeys(area))) && retryArea(area);
+  }
+
+  async function removeAllKeys(): Promise<void> {
+    for (const key of await storage.getAllKeys()) {
+      if (key.startsWith(APP_KEY_PREFIX)) await storage.removeItem(key);
+    }
+  }
+
+  async function removeAllData(): Promise<boolean> {
+    clearTimeout(debounceTimer);
+    if (!(await isFulfilled(removeAllKeys()))) {
+      // Some keys may be gone. Writing them back keeps the device in step with the screen.
+      for (const area of STORAGE_AREAS) bindings[area].markDirty();
+      await saveAllAreas();
+      return false;
+    }
+    store.dispatch(resetAllData());
+    store.dispatch(setLanguage(defaultLanguage));
+    bindings = createAreaBindings(store, storage);
+    await loadAllAreas();
+    return true;
+  }
+
+  const loading = enqueueTask(loadAllAreas);
+  const flush = (): Promise<void> => enqueueTask(() => saveAllAreas());
+
+  const unsubscribe = subscribeToEdits(store, {
+    onExplicitEdit: (area) => void enqueueTask(() => saveAllAreas(area)),
+    onSetupEdit() {
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(() => void flush(), SAVE_DEBOUNCE_MS);
+    },
+  });
+
+  return {
+    waitUntilLoaded: () => loading,
+    waitUntilSaved: (area) => enqueueTask(() => isSaved(area)),
+    flush,
+    retryArea: (area) => enqueueTask(() => retryArea(area)),
+    discardUnreadable: (area) => enqueueTask(() => discardUnreadable(area)),
+    removeAllData: () => enqueueTask(removeAllData),
+    stop() {
+      unsubscribe();
+      clearTimeout(debounceTimer);
+    },
+  };
+}
