@@ -9,6 +9,7 @@ import {
   SWING_PCT_RANGE,
   TUPLET_NEST_RANGE,
 } from '../../constants/limits';
+import { isMetronomeStateConsistent } from '../../rhythm/isMetronomeStateConsistent';
 import {
   ACCENT_LEVELS,
   DENOMINATORS,
@@ -66,29 +67,14 @@ const fieldsSchema = z.object({
   liveStatus: z.boolean(),
 });
 
-function checkCrossFieldRules(state: MetronomeState, context: z.RefinementCtx): void {
-  const { num, grouping, accents, subdivision, tupletNest } = state;
-
-  function addIssue(field: keyof MetronomeState, requirement: string): void {
-    context.addIssue({ code: 'custom', path: [field], message: `${field} must ${requirement}` });
-  }
-
-  if (grouping.reduce((sum, beatCount) => sum + beatCount, 0) !== num) {
-    addIssue('grouping', `sum to num=${num}, received [${grouping.join(', ')}]`);
-  }
-  if (accents.length !== num) {
-    addIssue('accents', `have num=${num} levels, received ${accents.length}`);
-  }
-  if (subdivision === 'nested' && !tupletNest) {
-    addIssue('tupletNest', 'not be null when subdivision=nested');
-  }
-  if (tupletNest && tupletNest.outer * tupletNest.inner > MAX_NESTED_SUBDIVISION_COUNT) {
-    addIssue(
-      'tupletNest',
-      `have outer × inner ≤ ${MAX_NESTED_SUBDIVISION_COUNT}, received ${tupletNest.outer} × ${tupletNest.inner}`,
-    );
-  }
-}
-
-export const metronomeStateSchema: z.ZodType<MetronomeState> =
-  fieldsSchema.superRefine(checkCrossFieldRules);
+export const metronomeStateSchema: z.ZodType<MetronomeState> = fieldsSchema.refine(
+  isMetronomeStateConsistent,
+  {
+    // The rules allocate the grid, which needs every count to be in range.
+    when: ({ issues }) => issues.length === 0,
+    error:
+      'grouping must sum to num, accents must have num levels, subdivision=nested needs a ' +
+      `tupletNest with outer × inner ≤ ${MAX_NESTED_SUBDIVISION_COUNT}, and accentPattern must ` +
+      'be empty or have one cell for each subdivision',
+  },
+);

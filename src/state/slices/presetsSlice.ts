@@ -1,11 +1,11 @@
 import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import type { MetronomeState } from '../../types/metronome';
 import type { Preset } from '../../types/userData';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { mergeById } from '../../utils/mergeById';
 import { getUniquePresetName } from '../../utils/presetName';
 import { normalizeText } from '../../utils/text';
 import { resetAllData } from '../resetAllData';
+import { applyPreset, metronomeSlice, selectMetronome } from './metronomeSlice';
 
 interface PresetsState {
   /** Newest first. Names are unique. */
@@ -74,7 +74,11 @@ export const presetsSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(resetAllData, () => initialState);
+    builder
+      .addCase(applyPreset, (state, { payload: preset }) => {
+        state.openPresetId = preset.id;
+      })
+      .addCase(resetAllData, () => initialState);
   },
   selectors: {
     selectPresets: (state) => state.items,
@@ -97,10 +101,8 @@ export const { selectPresets, selectOpenPreset } = presetsSlice.selectors;
 
 /** Whether opening the open preset again would change the setup. False if no preset is open. */
 export const selectIsOpenPresetEdited = createSelector(
-  [selectOpenPreset, (state: { metronome: MetronomeState }) => state.metronome],
-  (preset, metronome) => {
-    if (!preset) return false;
-    const { hapticsPhone, hapticsWatch, liveStatus } = metronome;
-    return !isDeepEqual({ ...preset.state, hapticsPhone, hapticsWatch, liveStatus }, metronome);
-  },
+  [selectOpenPreset, selectMetronome],
+  (preset, metronome) =>
+    preset !== null &&
+    !isDeepEqual(metronomeSlice.reducer(metronome, applyPreset(preset)), metronome),
 );
