@@ -1,0 +1,65 @@
+import type { ClockAnchor } from '../../../types/playback';
+
+/** At a boundary iOS can pair one segment's index with another's position, which is 4 s or more off. */
+const MAX_JUMP_SECONDS = 1;
+const MAX_REJECTED_READING_COUNT = 5;
+/** A player's position is unsteady just after it starts. */
+const SETTLING_SECONDS = 1;
+
+export interface StreamTiming {
+  anchor: ClockAnchor;
+  /** The time from `play()` until the position began to advance. */
+  startLatencySeconds: number;
+}
+
+export interface StreamClock {
+  /**
+   * Returns the new anchor, or null if the reading is ignored.
+   * Throws after too many implausible readings in a row.
+   */
+  addReading: (playedSeconds: number, monotonicMs: number) => ClockAnchor | null;
+  /** Returns null until the position has settled. */
+  getTiming: () => StreamTiming | null;
+}
+
+export function extrapolateAudioSeconds(anchor: ClockAnchor, monotonicMs: number): number {
+  return anchor.audioSeconds + (monotonicMs - anchor.monotonicMs) / 1000;
+}
+
+/** Tracks a stream that begins at `startSeconds` of its timeline and got `play()` at `playMs`. */
+export function createStreamClock(startSeconds: number, playMs: number): StreamClock {
+  let anchor: ClockAnchor | null = null;
+  let startLatencySeconds: number | null = null;
+  let rejectedReadingCount = 0;
+
+  function isPlausible({ audioSeconds, monotonicMs }: ClockAnchor): boolean {
+    if (!anchor) return Number.isFinite(audioSeconds);
+    const expectedSeconds = extrapolateAudioSeconds(anchor, monotonicMs);
+    return Math.abs(audioSeconds - expectedSeconds) <= MAX_JUMP_SECONDS;
+  }
+
+  return {
+    addReading(playedSeconds, monotonicMs) {
+      const isStarting = !anchor && playedSeconds <= 0;
+      if (isStarting) return null;
+
+      const reading = { audioSeconds: startSeconds + playedSeconds, monotonicMs };
+      if (!isPlausible(reading)) {
+        rejectedReadingCount++;
+        if (rejectedReadingCount < MAX_REJECTED_READING_COUNT) return null;
+        throw new Error(
+          `${rejectedReadingCount} implausible clock readings in a row, the last with playedSeconds=${playedSeconds}`,
+        );
+      }
+
+      rejectedReadingCount = 0;
+      anchor = reading;
+      if (playedSeconds >= SETTLING_SECONDS) {
+        startLatencySeconds ??= (monotonicMs - playMs) / 1000 - playedSeconds;
+      }
+      return anchor;
+    },
+    getTiming: () =>
+      anchor && startLatencySeconds !== null ? { anchor, startLatencySeconds } : null,
+  };
+}
