@@ -1,10 +1,13 @@
 import type { ShortcutHandlers, Shortcuts } from '../../src/services/shortcuts/Shortcuts';
 
 /** Each `ShortcutHandlers` method issues that command to the app and returns its reply. */
-export interface FakeShortcuts extends Shortcuts, ShortcutHandlers {}
+export interface FakeShortcuts extends Shortcuts, ShortcutHandlers {
+  getPresetNames: () => string[];
+}
 
 export function createFakeShortcuts(): FakeShortcuts {
   let subscribedHandlers: ShortcutHandlers | null = null;
+  let presetNames: string[] = [];
 
   function getHandlers(): ShortcutHandlers {
     if (subscribedHandlers === null) throw new Error('no ShortcutHandlers are subscribed');
@@ -18,6 +21,10 @@ export function createFakeShortcuts(): FakeShortcuts {
         if (subscribedHandlers === handlers) subscribedHandlers = null;
       };
     },
+    setPresetNames(names) {
+      presetNames = names;
+    },
+    getPresetNames: () => presetNames,
     start: (bpm) => getHandlers().start(bpm),
     stop: () => getHandlers().stop(),
     openPreset: (name) => getHandlers().openPreset(name),

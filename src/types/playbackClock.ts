@@ -2,7 +2,7 @@ import type { ClockAnchor } from './playback';
 import type { BarContext, Beat, BeatLayer, TrainerProgress } from './timeline';
 
 /** The values of a playback that change at most once a bar, or with an edit. */
-export interface BarProgress extends BarContext {
+export interface BarProgress extends Omit<BarContext, 'bpm'> {
   /** Null for an exercise. */
   trainerProgress: TrainerProgress | null;
   /** The tempo that a build or modulation has reached. Null while the stored tempo applies. */

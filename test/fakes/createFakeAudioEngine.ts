@@ -56,6 +56,7 @@ export function createFakeAudioEngine(): FakeAudioEngine {
 
   function emitClock() {
     if (timeline === null) return;
+    clearTimeout(clockTimer);
     clockTimer = setTimeout(emitClock, CLOCK_INTERVAL_MS);
     const anchor = { audioSeconds: getElapsedSeconds(), monotonicMs: performance.now() };
     emitter.emit({ type: 'clock', anchor, timeline });
@@ -93,6 +94,7 @@ export function createFakeAudioEngine(): FakeAudioEngine {
         recordEvents(changeSeconds);
         timeline = nextTimeline;
         replacementCount += 1;
+        emitClock();
       },
       Math.round((changeSeconds - getElapsedSeconds()) * 1000),
     );

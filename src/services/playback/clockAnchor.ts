@@ -1,6 +1,6 @@
 import type { ClockAnchor } from '../../types/playback';
 
-const MS_PER_SECOND = 1000;
+export const MS_PER_SECOND = 1000;
 
 export function getAudioSeconds(anchor: ClockAnchor, monotonicMs: number): number {
   'worklet';

@@ -19,4 +19,6 @@ export interface ShortcutHandlers {
 export interface Shortcuts {
   /** Also delivers the command that launched the app, and speaks the replies where needed. */
   subscribe: (handlers: ShortcutHandlers) => Unsubscribe;
+  /** Offers the saved presets to Siri and the launcher, most recently updated first. */
+  setPresetNames: (names: string[]) => void;
 }
