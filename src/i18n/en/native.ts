@@ -1,1 +1,8 @@
-export const native = {};
+export const native = {
+  notificationChannel: 'Playback',
+  notificationDefaultTitle: 'Playing',
+  notificationTitle: '{{tempo}} BPM · {{meter}}',
+  notificationText: '{{title}} · {{playState}}',
+  start: 'Start',
+  stop: 'Stop',
+};
