@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID as string | undefined,
     // The Live Activity's Stop button and the Siri phrase catalogue need iOS 17.
     deploymentTarget: '17.0',
     supportsTablet: true,

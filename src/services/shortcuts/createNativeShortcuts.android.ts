@@ -3,8 +3,8 @@ import { launcherShortcutsModule } from '../../../modules/launcher-shortcuts';
 import type { LauncherShortcut } from '../../../modules/launcher-shortcuts';
 import { i18n } from '../../i18n';
 import { logNativeFailure } from '../../utils/logNativeFailure';
-import { runShortcutCommand } from './runShortcutCommand';
 import type { Shortcuts } from './Shortcuts';
+import { runShortcutCommand } from './runShortcutCommand';
 import { subscribeToLinks } from './subscribeToLinks';
 
 /** Launchers show four shortcuts, and Start and Stop are two of them. */

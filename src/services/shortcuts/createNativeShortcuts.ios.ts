@@ -1,7 +1,7 @@
 import { intentsModule } from '../../../modules/intents';
 import { logNativeFailure } from '../../utils/logNativeFailure';
-import { runShortcutCommand } from './runShortcutCommand';
 import type { Shortcuts } from './Shortcuts';
+import { runShortcutCommand } from './runShortcutCommand';
 import { subscribeToLinks } from './subscribeToLinks';
 
 /** Each name uses one of Siri's 1,000 phrases. See KizamiShortcuts.swift for the others. */

@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import type { Unsubscribe } from '../../types/subscription';
 import { logNativeFailure } from '../../utils/logNativeFailure';
-import { parseShortcutLink } from './parseShortcutLink';
 import type { ShortcutCommand } from './ShortcutCommand';
+import { parseShortcutLink } from './parseShortcutLink';
 
 /** Reports the command of the link that launched the app, and of each later link. */
 export function subscribeToLinks(listener: (command: ShortcutCommand) => void): Unsubscribe {
