@@ -1,6 +1,7 @@
 import type { AccentLevel, MetronomeState, Volumes } from '../types/metronome';
 import type { ClickRole, SoundEvent } from '../types/sound';
 import type { Beat } from '../types/timeline';
+import { getItemAt } from '../utils/getItemAt';
 import { getPrimaryLevels, getSecondaryLevels } from './accentLevels';
 import { isCellAccented } from './accentPattern';
 import { getGrid, getMinSubdividedBeatSeconds, type Grid } from './grid';
@@ -85,8 +86,8 @@ export function createBeatSoundLookup(state: MetronomeState): (beat: Beat) => Be
   return (beat) => {
     if (beat.isMuted) return [];
     if (beat.isCountIn) return countInSounds;
-    if (beat.layer === 'secondary') return secondarySounds[beat.beatIndex] ?? [];
+    if (beat.layer === 'secondary') return getItemAt(secondarySounds, beat.beatIndex);
     const isTooDense = beat.durationSeconds < minSubdividedBeatSeconds;
-    return (isTooDense ? undividedSounds : subdividedSounds)[beat.beatIndex] ?? [];
+    return getItemAt(isTooDense ? undividedSounds : subdividedSounds, beat.beatIndex);
   };
 }

@@ -1,5 +1,6 @@
 import type { AccentLevel, MetronomeState } from '../types/metronome';
 import type { Beat, BeatLayer, TimelineOrigin } from '../types/timeline';
+import { getItemAt } from '../utils/getItemAt';
 import { getPrimaryLevels, getSecondaryLevels } from './accentLevels';
 import { isBarMuted } from './clickDrop';
 import { getSixteenthCount } from './poly';
@@ -82,7 +83,7 @@ export function createBeatTrack(
       isMuted: dropBarNumber >= 1 ? isBarMuted(state.drop, dropBarNumber) : origin.isMuted,
       bpm: tempoMap.getSection(barPosition).bpm,
       beatIndex,
-      level: isCountIn ? 'normal' : (levels[beatIndex] ?? 'normal'),
+      level: isCountIn ? 'normal' : getItemAt(levels, beatIndex),
       onsetSeconds,
       durationSeconds: tempoMap.getSeconds(getBarPosition(trackIndex + 1)) - onsetSeconds,
     };

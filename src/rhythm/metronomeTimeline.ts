@@ -5,8 +5,8 @@ import { createBeatSoundLookup } from './beatSounds';
 import { createBeatTrack } from './beatTrack';
 import { sortByOnset } from './sortByOnset';
 import { createTempoMap } from './tempoMap';
-import { createOrigin, getBarIndex, getContinuedOrigin, type EditOptions } from './timelineOrigin';
 import { isBefore, snapSeconds } from './timeTolerance';
+import { createOrigin, getBarIndex, getContinuedOrigin, type EditOptions } from './timelineOrigin';
 import { getTrainerProgress } from './trainerProgress';
 
 function createTimelineFromOrigin(

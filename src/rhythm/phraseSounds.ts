@@ -2,6 +2,7 @@ import { PHRASE_TICKS, TICKS_PER_QUARTER } from '../constants/phrase';
 import type { Hand, StrokeEvent, StrokeType } from '../types/exercise';
 import type { SoundEvent } from '../types/sound';
 import type { ExerciseSetup } from '../types/timeline';
+import { getOppositeHand } from '../utils/getOppositeHand';
 import { sortByOnset } from './sortByOnset';
 import { getBeatDurationSeconds } from './tempo';
 
@@ -27,8 +28,6 @@ const MIN_BOUNCE_COUNT = 3;
 /** The gain of a buzz at its end, relative to its start. */
 const BUZZ_END_GAIN = 0.5;
 
-const OTHER_HANDS: Record<Hand, Hand> = { R: 'L', L: 'R' };
-
 function createHit(sampleType: StrokeType, hand: Hand, onsetSeconds: number): SoundEvent {
   const gain = STROKE_LAYER_GAIN * SAMPLE_GAINS[sampleType];
   return { sampleId: `stroke-${sampleType}-${hand}`, layer: 'stroke', gain, onsetSeconds };
@@ -47,7 +46,7 @@ function getGraceHits(stroke: StrokeEvent, onsetSeconds: number, gapSeconds: num
   return Array.from({ length: graceCount }, (_, graceIndex) =>
     createHit(
       graceCount === 1 ? 'flam' : 'drag',
-      OTHER_HANDS[hand],
+      getOppositeHand(hand),
       onsetSeconds - (graceCount - graceIndex) * spacingSeconds,
     ),
   );
@@ -74,7 +73,7 @@ export function getPhraseSounds({ exercise, bpm, isSwapped }: ExerciseSetup): So
   const quarterSeconds = getBeatDurationSeconds(bpm, 4);
   const convertToSeconds = (ticks: number): number => (ticks / TICKS_PER_QUARTER) * quarterSeconds;
   const strokes = exercise.events.map((stroke) =>
-    isSwapped ? { ...stroke, hand: OTHER_HANDS[stroke.hand] } : stroke,
+    isSwapped ? { ...stroke, hand: getOppositeHand(stroke.hand) } : stroke,
   );
 
   const sounds: SoundEvent[] = [];

@@ -1,5 +1,6 @@
 import type { MetronomeState } from '../types/metronome';
 import type { TimelineOrigin } from '../types/timeline';
+import { getItemAt } from '../utils/getItemAt';
 import { getBarDurationSeconds } from './tempo';
 import { getTempoChanges, type TempoChange } from './tempoChanges';
 
@@ -26,40 +27,39 @@ function getSectionSeconds(section: TempoSection, barPosition: number): number {
 
 export function createTempoMap(state: MetronomeState, origin: TimelineOrigin): TempoMap {
   const changes = getTempoChanges(state, origin);
-  const firstSection: TempoSection = {
-    barIndex: origin.barIndex,
-    bpm: origin.bpm,
-    cause: 'origin',
-    startSeconds: origin.barStartSeconds,
-    barSeconds: getBarDurationSeconds(origin.bpm, state),
-    nextChange: changes[0],
-  };
-  const laterSections: TempoSection[] = [];
-  changes.forEach((change, changeIndex) => {
-    laterSections.push({
+  const sections: TempoSection[] = [
+    {
+      barIndex: origin.barIndex,
+      bpm: origin.bpm,
+      cause: 'origin',
+      startSeconds: origin.barStartSeconds,
+      barSeconds: getBarDurationSeconds(origin.bpm, state),
+      nextChange: changes[0],
+    },
+  ];
+  for (const [changeIndex, change] of changes.entries()) {
+    const previousSection = getItemAt(sections, changeIndex);
+    sections.push({
       ...change,
-      startSeconds: getSectionSeconds(laterSections.at(-1) ?? firstSection, change.barIndex),
+      startSeconds: getSectionSeconds(previousSection, change.barIndex),
       barSeconds: getBarDurationSeconds(change.bpm, state),
       nextChange: changes[changeIndex + 1],
     });
-  });
+  }
 
-  /** Binary search for the last section whose `key` is at most `value`. A build has up to 380. */
+  /**
+   * Returns the last section whose `key` is at most `value`, or else the first. The search is
+   * binary because a build has up to 380 steps.
+   */
   function findSection(key: 'barIndex' | 'startSeconds', value: number): TempoSection {
-    let foundSection = firstSection;
     let lowIndex = 0;
-    let highIndex = laterSections.length;
+    let highIndex = sections.length - 1;
     while (lowIndex < highIndex) {
-      const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-      const section = laterSections[middleIndex];
-      if (section && section[key] <= value) {
-        foundSection = section;
-        lowIndex = middleIndex + 1;
-      } else {
-        highIndex = middleIndex;
-      }
+      const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+      if (getItemAt(sections, middleIndex)[key] <= value) lowIndex = middleIndex;
+      else highIndex = middleIndex - 1;
     }
-    return foundSection;
+    return getItemAt(sections, lowIndex);
   }
 
   return {
