@@ -1,0 +1,68 @@
+import type { PathShape } from '../drawing/Shape';
+import { drawGlyph, getGlyphWidth } from '../drawing/primitives';
+import { recordShapes } from '../drawing/recordShapes';
+import { getBeamCount } from '../getBeamCount';
+import type { PassagePlacement, PlacedNote } from './Passage';
+import { BEAM_PITCH, NOTEHEAD_WIDTH, SLASH_PITCH, STEM_OFFSET_X } from './metrics';
+
+const ACCENT_GLYPH = 'articAccentAbove';
+const ACCENT_GAP = 4.5;
+const SLASH_SCALE = 0.95;
+
+/** The outline of the z of a buzz stroke, around its centre. VexFlow has no such glyph. */
+// prettier-ignore
+const BUZZ_OUTLINE = [
+  [5.5, -5.5], [5.5, -3.3], [-2.8, 3], [5.5, 3], [5.5, 5.5],
+  [-5.5, 5.5], [-5.5, 3.3], [2.8, -3], [-5.5, -3], [-5.5, -5.5],
+] as const;
+
+/** Returns the middle of the part of the stem between the notehead and the beams. */
+function getStemCenter(
+  { x, value }: PlacedNote,
+  { staffY, stemLength }: PassagePlacement,
+): { x: number; y: number } {
+  const hasStem = value > 1;
+  const freeLength = stemLength - getBeamCount(value) * BEAM_PITCH;
+  return { x: hasStem ? x + STEM_OFFSET_X : x, y: staffY - 4 - freeLength / 2 };
+}
+
+function drawSlashes(note: PlacedNote, placement: PassagePlacement): PathShape[] {
+  const { slashCount = 0 } = note;
+  const { x, y } = getStemCenter(note, placement);
+  const topY = y - ((slashCount - 1) * SLASH_PITCH) / 2;
+  return Array.from({ length: slashCount }, (_, index) =>
+    drawGlyph('slash', 'tremolo1', { x, y: topY + index * SLASH_PITCH, scale: SLASH_SCALE }),
+  ).flat();
+}
+
+function drawBuzz(note: PlacedNote, placement: PassagePlacement): PathShape[] {
+  return recordShapes('buzz', getStemCenter(note, placement), (context) => {
+    const [firstPoint, ...otherPoints] = BUZZ_OUTLINE;
+    context.beginPath().moveTo(...firstPoint);
+    otherPoints.forEach(([x, y]) => context.lineTo(x, y));
+    context.closePath().fill();
+  });
+}
+
+function drawDot({ x }: PlacedNote, { staffY }: PassagePlacement): PathShape[] {
+  return drawGlyph('dot', 'augmentationDot', { x: x + NOTEHEAD_WIDTH / 2 + 4.5, y: staffY - 4.5 });
+}
+
+function drawAccent({ x }: PlacedNote, { staffY, stemLength }: PassagePlacement): PathShape[] {
+  // Between the notehead and the stem, where it reads as centred on the note.
+  const centerX = x + STEM_OFFSET_X / 2;
+  return drawGlyph('accent', ACCENT_GLYPH, {
+    x: centerX - getGlyphWidth(ACCENT_GLYPH) / 2,
+    y: staffY - stemLength - ACCENT_GAP,
+  });
+}
+
+/** Engraves the marks of a note at fixed heights, so that they line up along a passage. */
+export function engraveNoteMarks(note: PlacedNote, placement: PassagePlacement): PathShape[] {
+  return [
+    ...drawSlashes(note, placement),
+    ...(note.isBuzz ? drawBuzz(note, placement) : []),
+    ...(note.isDotted ? drawDot(note, placement) : []),
+    ...(note.isAccented ? drawAccent(note, placement) : []),
+  ];
+}

@@ -1,0 +1,43 @@
+import { TICKS_PER_QUARTER } from '../../constants/phrase';
+import type { Exercise } from '../../types/exercise';
+import type { Passage } from '../engraving/Passage';
+
+/** Returns the written notes of `exercise` in [startTick, startTick + durationTicks). */
+export function getSystemPassage(
+  exercise: Exercise,
+  startTick: number,
+  durationTicks: number,
+): Passage {
+  const isInSystem = (tick: number): boolean =>
+    tick >= startTick && tick < startTick + durationTicks;
+  const notes = exercise.notes.filter(({ tick }) => isInSystem(tick));
+  const countNotesBefore = (endTick: number): number =>
+    notes.filter(({ tick }) => tick < endTick).length;
+  const eventsByTick = new Map(exercise.events.map((event) => [event.tick, event]));
+
+  return {
+    notes: notes.map(({ tick, value, isRest, isDotted, slashCount }) => {
+      const event = eventsByTick.get(tick);
+      return {
+        position: (tick - startTick) / durationTicks,
+        value,
+        beamIndex: Math.floor(tick / TICKS_PER_QUARTER),
+        isRest,
+        isDotted,
+        slashCount,
+        isAccented: event?.accent,
+        isBuzz: event?.type === 'buzz',
+        graceCount: event?.graceCount,
+      };
+    }),
+    tupletRows: [
+      exercise.tuplets
+        .filter((tuplet) => isInSystem(tuplet.startTick))
+        .map((tuplet) => ({
+          firstIndex: countNotesBefore(tuplet.startTick),
+          lastIndex: countNotesBefore(tuplet.endTick) - 1,
+          label: String(tuplet.numeral),
+        })),
+    ],
+  };
+}

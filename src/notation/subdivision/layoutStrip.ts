@@ -1,0 +1,108 @@
+import type { MetronomeState } from '../../types/metronome';
+import { getItemAt } from '../../utils/getItemAt';
+import type { Layout, PathShape } from '../drawing/Shape';
+import { getUnionBounds } from '../drawing/bounds';
+import { drawPolyline } from '../drawing/primitives';
+import { engravePassage } from '../engraving/engravePassage';
+import { THIN_LINE_WIDTH } from '../engraving/metrics';
+import { getGridPassages, type GridPassage } from './getGridPassages';
+import {
+  getDividerOffset,
+  getMinPassageWidth,
+  getStemLength,
+  PASSAGE_LEFT_MARGIN,
+} from './passageSize';
+
+// Points per unit. A notehead is 7.4 points wide at the largest scale and 5.4 at the smallest.
+const MAX_SCALE = 0.62;
+const MIN_READABLE_SCALE = 0.45;
+
+/** Keeps the few notes of a short passage together. */
+const MAX_NOTE_PITCH = 110;
+const MAX_BEAT_NOTE_PITCH = 34;
+const VERTICAL_MARGIN = 1;
+const DIVIDER_TOP = -24;
+const DIVIDER_BOTTOM = 6;
+
+function getFittingScale(passage: GridPassage, widthPoints: number): number {
+  return Math.min(MAX_SCALE, widthPoints / (PASSAGE_LEFT_MARGIN + getMinPassageWidth(passage)));
+}
+
+/** Returns the fullest passage that is readable. One beat has less room, beside its caption. */
+export function selectStripPassage(
+  state: MetronomeState,
+  barWidthPoints: number,
+  beatWidthPoints: number,
+): GridPassage {
+  const passages = getGridPassages(state);
+  const isReadable = (passage: GridPassage): boolean =>
+    getFittingScale(passage, passage.isWholeBar ? barWidthPoints : beatWidthPoints) >=
+    MIN_READABLE_SCALE;
+  return passages.find(isReadable) ?? getItemAt(passages, -1);
+}
+
+function engraveStrip(passage: GridPassage, width: number): PathShape[] {
+  const { notes, isWholeBar, groupStartIndices } = passage;
+  const availableWidth = width - PASSAGE_LEFT_MARGIN;
+  const maxWidth = notes.length * (isWholeBar ? MAX_NOTE_PITCH : MAX_BEAT_NOTE_PITCH);
+  const passageWidth = Math.min(availableWidth, Math.max(maxWidth, getMinPassageWidth(passage)));
+  const startX = PASSAGE_LEFT_MARGIN + (availableWidth - passageWidth) / 2;
+
+  const dividers = groupStartIndices.flatMap((index) => {
+    const x =
+      startX + getItemAt(notes, index).position * passageWidth - getDividerOffset(passage, index);
+    return drawPolyline(
+      'groupDivider',
+      [
+        [x, DIVIDER_TOP],
+        [x, DIVIDER_BOTTOM],
+      ],
+      THIN_LINE_WIDTH,
+    );
+  });
+  return [
+    ...drawPolyline(
+      'staffLine',
+      [
+        [1, 0],
+        [width - 1, 0],
+      ],
+      THIN_LINE_WIDTH,
+    ),
+    ...dividers,
+    ...engravePassage(passage, {
+      startX,
+      endX: startX + passageWidth,
+      staffY: 0,
+      stemLength: getStemLength(passage),
+    }),
+  ];
+}
+
+/** Fits `passage` on a staff line across the given area, centred vertically. */
+export function layoutStrip(
+  passage: GridPassage,
+  widthPoints: number,
+  heightPoints: number,
+): Layout {
+  const getHeight = (shapes: PathShape[]): number => {
+    const { top, bottom } = getUnionBounds(shapes);
+    return bottom - top + 2 * VERTICAL_MARGIN;
+  };
+
+  let scale = getFittingScale(passage, widthPoints);
+  let shapes = engraveStrip(passage, widthPoints / scale);
+  // The height is known only after engraving, since accents can push the tuplet rows up.
+  if (getHeight(shapes) * scale > heightPoints) {
+    scale = heightPoints / getHeight(shapes);
+    shapes = engraveStrip(passage, widthPoints / scale);
+  }
+
+  const height = heightPoints / scale;
+  const top = getUnionBounds(shapes).top - VERTICAL_MARGIN - (height - getHeight(shapes)) / 2;
+  return {
+    shapes,
+    viewport: { left: 0, top, right: widthPoints / scale, bottom: top + height },
+    scale,
+  };
+}
