@@ -1,8 +1,8 @@
 import { isBefore } from '../../rhythm/timeTolerance';
 import type { Beat } from '../../types/timeline';
+import { extrapolateMonotonicMs } from '../../utils/clockAnchor';
 import type { Haptics, ImpactStrength } from '../haptics/Haptics';
 import type { ClockConsumer, ClockReading } from './ClockReading';
-import { getMonotonicMs } from './clockAnchor';
 import { isSameBar } from './isSameBar';
 
 /** Above this tempo only downbeats have an impact. */
@@ -35,7 +35,7 @@ export function createHapticScheduler(haptics: Haptics): ClockConsumer {
 
   function scheduleNextImpact(reading: ClockReading): void {
     const getLatenessMs = (beat: Beat): number =>
-      performance.now() - getMonotonicMs(reading.anchor, beat.onsetSeconds);
+      performance.now() - extrapolateMonotonicMs(reading.anchor, beat.onsetSeconds);
 
     clearTimeout(timer);
     const nextBeat = reading.beats.find(

@@ -2,10 +2,10 @@ import { getPrimaryLevels } from '../../rhythm/accentLevels';
 import { getGroupingAccents } from '../../rhythm/grouping';
 import { getBarDurationSeconds } from '../../rhythm/tempo';
 import type { AccentLevel, Meter } from '../../types/metronome';
+import { extrapolateMonotonicMs, MS_PER_SECOND } from '../../utils/clockAnchor';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import type { WatchLink } from '../watch/WatchLink';
 import type { ClockConsumer, ClockReading, PlaybackTimeline } from './ClockReading';
-import { getMonotonicMs, MS_PER_SECOND } from './clockAnchor';
 import { getTimelineMeter } from './getTimelineMeter';
 
 /** Above the jitter of a clock reading, so that only a real shift of the bar is resent. */
@@ -24,7 +24,7 @@ function getWatchAccents(timeline: PlaybackTimeline): AccentLevel[] {
 }
 
 function getDownbeatEpochMs({ anchor, position }: ClockReading): number {
-  const monotonicMs = getMonotonicMs(anchor, position.barStartSeconds);
+  const monotonicMs = extrapolateMonotonicMs(anchor, position.barStartSeconds);
   return Math.round(Date.now() - performance.now() + monotonicMs);
 }
 

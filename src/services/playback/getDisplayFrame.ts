@@ -1,7 +1,7 @@
 import { PHRASE_BEATS_PER_BAR, TICKS_PER_QUARTER } from '../../constants/phrase';
 import type { BeatWindow, DisplayFrame, SoundingBeat } from '../../types/playbackClock';
 import type { Beat, BeatLayer } from '../../types/timeline';
-import { getAudioSeconds } from './clockAnchor';
+import { extrapolateAudioSeconds } from '../../utils/clockAnchor';
 
 function findSoundingBeat(
   beats: Beat[],
@@ -43,7 +43,7 @@ export function getDisplayFrame(
   const { playbackId, exerciseId, anchor, beats } = beatWindow;
   const previousFrame = lastFrame?.playbackId === playbackId ? lastFrame : null;
   const audioSeconds = Math.max(
-    getAudioSeconds(anchor, monotonicMs),
+    extrapolateAudioSeconds(anchor, monotonicMs),
     previousFrame?.audioSeconds ?? -Infinity,
   );
   const primary = findSoundingBeat(beats, 'primary', audioSeconds, previousFrame);
