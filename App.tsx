@@ -5,8 +5,12 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { SplashScreenHider } from './src/components/SplashScreenHider';
 import { ToastHost } from './src/components/common/ToastHost';
 import { FONT_ASSETS } from './src/constants/fontAssets';
+import { PersistenceProvider } from './src/context/PersistenceProvider';
+import { PlaybackProvider } from './src/context/PlaybackProvider';
 import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { i18n } from './src/i18n';
@@ -32,7 +36,14 @@ export function App({ services }: AppProps): ReactElement | null {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
                 <StatusBar />
-                <RootNavigator />
+                <PersistenceProvider>
+                  <SplashScreenHider />
+                  <PlaybackProvider>
+                    <ErrorBoundary>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                  </PlaybackProvider>
+                </PersistenceProvider>
                 <ToastHost />
               </ThemeProvider>
             </I18nextProvider>

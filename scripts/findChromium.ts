@@ -5,10 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or the path of the first Chromium on PATH. */
 export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env as Record<string, string | undefined>;
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidatePath) => existsSync(candidatePath));
 

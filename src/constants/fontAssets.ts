@@ -5,7 +5,7 @@ import zenKakuBold from '@expo-google-fonts/zen-kaku-gothic-new/700Bold/ZenKakuG
 import { FONTS } from './theme';
 
 /** Single files are imported because each package's index would bundle every weight. */
-export const FONT_ASSETS: Record<string, number> = {
+export const FONT_ASSETS = {
   ...Ionicons.font,
   [FONTS.medium]: zenKakuMedium,
   [FONTS.bold]: zenKakuBold,

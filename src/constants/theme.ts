@@ -21,6 +21,9 @@ export const LIGHT_COLORS = {
   stop: '#F59E2C',
   onStop: '#2A1A00',
   leftHand: '#1565C0',
+  /** The second layer of a polyrhythm or polymeter. */
+  secondary: '#1565C0',
+  secondaryContainer: '#E3EEFB',
   error: '#C62828',
   errorContainer: '#FDECEA',
   shadow: 'rgba(24, 32, 26, 0.07)',
@@ -49,6 +52,8 @@ export const DARK_COLORS: Colors = {
   stop: '#FFB85C',
   onStop: '#2A1A00',
   leftHand: '#7DBBFF',
+  secondary: '#7DBBFF',
+  secondaryContainer: '#1C2E42',
   error: '#FF8A80',
   errorContainer: '#3D2220',
   shadow: 'rgba(0, 0, 0, 0.2)',

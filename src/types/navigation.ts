@@ -24,6 +24,8 @@ export type TabParams = {
   SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
 };
 
+export type MetronomeSheetName = 'Meter' | 'Training' | 'Poly' | 'Sound';
+
 /** Every route after `Tabs` is a sheet. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

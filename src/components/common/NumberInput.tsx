@@ -8,14 +8,12 @@ import { parseTypedInteger } from '../../utils/parseTypedInteger';
 import { clampToRange } from '../../utils/range';
 import { showToast } from '../../utils/showToast';
 
-interface NumberInputProps extends Pick<TextInputProps, 'style' | 'autoFocus'> {
+interface NumberInputProps extends Pick<TextInputProps, 'style'> {
   /** Names the value in the accessible label and in the limit toast. */
   name: string;
-  /** Shown until the user types. */
   valueText: string;
   range: Range;
   onCommit: (value: number) => void;
-  onBlur?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -25,14 +23,15 @@ export function NumberInput({
   valueText,
   range,
   onCommit,
-  onBlur,
   style,
   ...inputProps
 }: NumberInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // Focus empties the field so that typing replaces the value. On iOS, `selectTextOnFocus` applies
+  // only to `focus()` calls, not to a tap.
   const [draft, setDraft] = useState<string | null>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const isFocused = draft !== null;
 
   // Android's back button hides the keypad without blurring the field.
   useEffect(() => {
@@ -57,8 +56,6 @@ export function NumberInput({
   function handleBlur(): void {
     if (draft) commitText(draft);
     setDraft(null);
-    setIsFocused(false);
-    onBlur?.();
   }
 
   return (
@@ -66,12 +63,13 @@ export function NumberInput({
       aria-label={t('common.enterValue', { name })}
       value={draft ?? valueText}
       onChangeText={setDraft}
-      onFocus={() => setIsFocused(true)}
+      onFocus={() => setDraft('')}
       onBlur={handleBlur}
       inputMode="numeric"
       returnKeyType="done"
       inputAccessoryViewButtonLabel={t('common.done')}
-      selectTextOnFocus
+      placeholder={valueText}
+      placeholderTextColor={colors.outlineStrong}
       disableFullscreenUI
       allowFontScaling={false}
       cursorColor={colors.primary}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMetronomeTransport } from '../../hooks/useMetronomeTransport';
+import { useAppSelector } from '../../state/hooks';
+import { selectIsMetronomePlaying } from '../../state/slices/playbackSlice';
+import type { MetronomeSheetName } from '../../types/navigation';
+import { IconButton } from '../common/IconButton';
+import { Sheet } from '../common/Sheet';
+import { SheetScrollView } from '../common/SheetScrollView';
+
+interface MetronomeSheetProps {
+  name: MetronomeSheetName;
+  children: ReactNode;
+}
+
+/** A scrolling sheet with Start and Stop in its header, so that a change can be heard at once. */
+export function MetronomeSheet({ name, children }: MetronomeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isPlaying = useAppSelector(selectIsMetronomePlaying);
+  const transportProps = useMetronomeTransport();
+
+  return (
+    <Sheet
+      title={t(`home.sheets.${name}`)}
+      isSourceVisible={isPlaying}
+      headerAccessory={<IconButton {...transportProps} />}
+    >
+      <SheetScrollView>{children}</SheetScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createFakeAudioSession } from '../../dev/fakes/createFakeAudioSession';
+import { createFakeLiveStatus } from '../../dev/fakes/createFakeLiveStatus';
+import { createFakeShortcuts } from '../../dev/fakes/createFakeShortcuts';
+import { createFakeWatchLink } from '../../dev/fakes/createFakeWatchLink';
+import { createFakeAudioEngine } from '../fakes/createFakeAudioEngine';
+import { createFakeHaptics } from '../fakes/createFakeHaptics';
+import { createFakeKeepAwake } from '../fakes/createFakeKeepAwake';
+import { createFakeStorage } from '../fakes/createFakeStorage';
+import { type AppSeed, getSeedValues } from './appSeed';
+
+interface RenderOptions extends AppSeed {
+  /** The storage of an earlier render, to relaunch with its contents. */
+  storage?: ReturnType<typeof createFakeStorage>;
+  fontScale?: number;
+}
+
+/** Launches the whole app on fake services and fake timers. The device language is English. */
+export async function renderApp({ storage, fontScale = 1, ...seed }: RenderOptions = {}) {
+  jest.useFakeTimers();
+  const services = {
+    audioEngine: createFakeAudioEngine(),
+    audioSession: createFakeAudioSession(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    liveStatus: createFakeLiveStatus(),
+    shortcuts: createFakeShortcuts(),
+    storage: storage ?? createFakeStorage(getSeedValues(seed)),
+    watchLink: createFakeWatchLink(),
+    getFontScale: () => fontScale,
+  };
+  render(<App services={services} />);
+  await screen.findAllByRole('tab');
+  return { services, user: userEvent.setup() };
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
