@@ -6,8 +6,8 @@ import { clampBpm } from '../../src/rhythm/tempo';
 import type { Language } from '../../src/types/language';
 import type { LogEntry } from '../../src/types/userData';
 import { getItemAt } from '../../src/utils/getItemAt';
-import { createSampleId } from './createSampleId';
 import { createRandom } from './createRandom';
+import { createSampleId } from './createSampleId';
 
 /** The exercises that the sample drummer practises, by their number in the library. */
 export const SAMPLE_EXERCISES = [7, 16, 21, 1, 6, 38, 20, 19].map((exerciseNumber) =>

@@ -11,10 +11,9 @@ import { i18n } from '../i18n';
 import { useAppStore } from '../state/hooks';
 import { type Persistence, startPersistence } from '../state/persistence/startPersistence';
 import { selectLanguage } from '../state/slices/settingsSlice';
-import { selectStorageStatus } from '../state/slices/storageSlice';
-import type { RootState } from '../state/store';
+import { selectUnreadableAreas } from '../state/slices/storageSlice';
 import type { Language } from '../types/language';
-import { STORAGE_AREAS } from '../types/storage';
+import type { StorageArea } from '../types/storage';
 import { showToast } from '../utils/showToast';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -26,12 +25,11 @@ function getDeviceLanguage(): Language {
   return !languageCode || languageCode === 'ja' ? 'ja' : 'en';
 }
 
-function showReadFailureToast(state: RootState): void {
-  const areaNames = STORAGE_AREAS.filter(
-    (area) => selectStorageStatus(state, area).readFailure,
-  ).map((area) => i18n.t(`storage.areas.${area}`));
-  if (areaNames.length === 0) return;
-  const name = areaNames.join(i18n.t('storage.areaSeparator'));
+function showReadFailureToast(areas: readonly StorageArea[]): void {
+  if (areas.length === 0) return;
+  const name = areas
+    .map((area) => i18n.t(`storage.areas.${area}`))
+    .join(i18n.t('storage.areaSeparator'));
   showToast({ message: i18n.t('storage.readFailed', { name }), tone: 'error' });
 }
 
@@ -60,7 +58,7 @@ export function PersistenceProvider({ children }: PropsWithChildren): ReactEleme
     });
     void persistence.waitUntilLoaded().then(() => {
       setLoadedPersistence(persistence);
-      showReadFailureToast(store.getState());
+      showReadFailureToast(selectUnreadableAreas(store.getState()));
     });
     // iOS reports only `inactive` before the user closes the app in the app switcher.
     const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -1,1 +1,55 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: { playback: 'Playback', data: 'Data on this device' },
+  language: 'Language / 言語',
+  languageDescription: 'For menus and exercise text',
+  countIn: 'Count-in',
+  countInOff: 'Off',
+  countInBars_one: '{{count}} bar',
+  countInBars_other: '{{count}} bars',
+  countInOffDescription: 'Playback starts at once',
+  countInDescription_one: 'Stick clicks for {{count}} bar before you start',
+  countInDescription_other: 'Stick clicks for {{count}} bars before you start',
+  keepAwake: 'Keep screen awake',
+  keepAwakeDescription: 'No auto-lock while playing',
+  counts: { presets: 'Presets', favorites: 'Favourites', log: 'Log entries' },
+  reset: {
+    label: 'Reset all data',
+    description: 'Start again from a fresh install',
+    title: 'Reset all data?',
+    message:
+      'These are deleted from this device, along with your settings and the current metronome setup. This cannot be undone.',
+    unreadableWarning: 'Data that could not be loaded is not counted here, and is deleted too.',
+    confirm: 'Delete all',
+    done: 'All data has been reset',
+    failed: 'Could not reset the data. Restart the device and try again.',
+  },
+  about: {
+    title: 'About Kizami',
+    description: 'Version, privacy and licences',
+    tagline: 'A metronome and pad exercises for drummers',
+    version: 'Version {{version}}',
+    privacy: {
+      title: 'Privacy',
+      onDevice: 'Your data stays here',
+      onDeviceDescription:
+        'Presets, favourites, the log and settings are stored only on this device. They are left out of cloud backups, and deleting the app deletes them.',
+      noTracking: 'No account, ads or tracking',
+      noTrackingDescription: 'Kizami collects nothing about you and does no analytics.',
+      offline: 'Works offline',
+      offlineDescription: 'Kizami never connects to the internet.',
+    },
+    credits: 'Credits',
+    rudiments: 'The 40 rudiments',
+    rudimentsDescription:
+      'Names and numbers follow the Percussive Arts Society’s International Drum Rudiments. Kizami is not affiliated with the Society.',
+    licenses: 'Licences',
+    usages: {
+      text: 'Text',
+      numerals: 'Numerals',
+      musicSymbols: 'Music symbols',
+      icons: 'Icons',
+      engraving: 'Engraving',
+    },
+  },
+};

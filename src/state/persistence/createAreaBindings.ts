@@ -1,9 +1,9 @@
+import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import {
   FAVORITES_FORMAT,
   LOG_FORMAT,
   PRESETS_FORMAT,
 } from '../../services/storage/collectionFormats';
-import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import type { StorageArea } from '../../types/storage';
 import { restoreFavorites } from '../slices/favoritesSlice';
 import { restoreLogEntries } from '../slices/logSlice';

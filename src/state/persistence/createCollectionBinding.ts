@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import type { CollectionFormat } from '../../services/storage/collectionFormats';
 import { createAreaStorage } from '../../services/storage/createAreaStorage';
-import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { paginateItems } from '../../services/storage/paginateItems';
 import type { AreaBinding } from './AreaBinding';
 

@@ -1,5 +1,5 @@
-import { createAreaStorage } from '../../services/storage/createAreaStorage';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import { createAreaStorage } from '../../services/storage/createAreaStorage';
 import { SETTINGS_KEY } from '../../services/storage/storageKeys';
 import { storedSettingsSchema } from '../../services/storage/userDataSchemas';
 import type { StoredSettings } from '../../types/userData';

@@ -1,10 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ReadFailure, StorageArea, StorageAreaStatus } from '../../types/storage';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  type ReadFailure,
+  STORAGE_AREAS,
+  type StorageArea,
+  type StorageAreaStatus,
+} from '../../types/storage';
 import { resetAllData } from '../resetAllData';
+
+type StorageState = Record<StorageArea, StorageAreaStatus>;
 
 const OK_STATUS: StorageAreaStatus = { readFailure: null, hasUnsavedChanges: false };
 
-const initialState: Record<StorageArea, StorageAreaStatus> = {
+const initialState: StorageState = {
   settings: OK_STATUS,
   presets: OK_STATUS,
   favorites: OK_STATUS,
@@ -30,8 +37,11 @@ export const storageSlice = createSlice({
   },
   selectors: {
     selectStorageStatus: (state, area: StorageArea) => state[area],
+    selectUnreadableAreas: createSelector([(state: StorageState) => state], (state) =>
+      STORAGE_AREAS.filter((area) => state[area].readFailure !== null),
+    ),
   },
 });
 
 export const { setReadFailure, setSaveResult } = storageSlice.actions;
-export const { selectStorageStatus } = storageSlice.selectors;
+export const { selectStorageStatus, selectUnreadableAreas } = storageSlice.selectors;

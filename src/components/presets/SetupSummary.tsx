@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayout } from '../../hooks/useLayout';
+import type { MetronomeState } from '../../types/metronome';
+import { AppText } from '../common/AppText';
+import { PrimaryGradient } from '../common/PrimaryGradient';
+import { describeMeter, describeTrainers } from './describeSetup';
+
+const TEMPO_TILE_SIZE = 56;
+
+interface SetupSummaryProps {
+  title: string;
+  state: MetronomeState;
+  /** Marks the open preset, and fills its tempo tile. */
+  statusLabel?: string;
+}
+
+export function SetupSummary({ title, state, statusLabel }: SetupSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const trainerLabels = describeTrainers(state, t);
+  const isOpen = statusLabel !== undefined;
+  const tempoColor = isOpen ? 'onPrimary' : 'primary';
+
+  return (
+    <View style={[styles.summary, !isLargeText && styles.row]}>
+      <View
+        style={[
+          styles.tempoTile,
+          isLargeText && styles.wideTempoTile,
+          { backgroundColor: colors[isOpen ? 'gradientStart' : 'primaryContainer'] },
+        ]}
+      >
+        {isOpen && <PrimaryGradient />}
+        <AppText variant="numeral" color={tempoColor}>
+          {state.bpm}
+        </AppText>
+        <AppText variant="captionBold" color={tempoColor} style={styles.tempoUnit}>
+          BPM
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="subheading">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {isOpen && (
+            <AppText variant="captionBold" color="primary">
+              {statusLabel + t('presets.summary.separator')}
+            </AppText>
+          )}
+          {describeMeter(state, t)}
+        </AppText>
+        {trainerLabels.length > 0 && (
+          <View style={styles.badges}>
+            {trainerLabels.map((label) => (
+              <View key={label} style={[styles.badge, { backgroundColor: colors.surfaceInset }]}>
+                <AppText variant="captionBold" color="textMuted">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', columnGap: SPACING.md, rowGap: SPACING.xs },
+  row: { flexDirection: 'row' },
+  tempoTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TEMPO_TILE_SIZE,
+    minHeight: TEMPO_TILE_SIZE,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  wideTempoTile: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.xs,
+    minHeight: 0,
+    paddingHorizontal: SPACING.md,
+  },
+  tempoUnit: { marginTop: -SPACING.xs },
+  text: { flexShrink: 1, flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: 6 },
+  badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: 8 },
+});
