@@ -47,6 +47,7 @@ export function createCollectionBinding<Item>({
     areaStorage,
     async load() {
       const newPages = [...(await areaStorage.readNewValues())];
+      if (newPages.length === 0) return;
       restoreItems(newPages.flatMap(([, page]) => page.items));
       for (const [key, page] of newPages) pages.set(key, page.items);
     },

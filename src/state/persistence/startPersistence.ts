@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { APP_KEY_PREFIX } from '../../services/storage/storageKeys';
 import type { Language } from '../../types/language';
-import { STORAGE_AREAS, type StorageArea } from '../../types/storage';
+import { STORAGE_AREAS, type StorageArea, type StorageAreaStatus } from '../../types/storage';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { resetAllData } from '../resetAllData';
 import { setLanguage } from '../slices/settingsSlice';
@@ -58,38 +58,37 @@ export function startPersistence({
   let bindings = createAreaBindings(store, storage);
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function isSaved(area: StorageArea): boolean {
-    return !selectStorageStatus(store.getState(), area).hasUnsavedChanges;
+  function getStatus(area: StorageArea): StorageAreaStatus {
+    return selectStorageStatus(store.getState(), area);
   }
 
-  async function loadArea(area: StorageArea): Promise<boolean> {
+  async function loadArea(area: StorageArea): Promise<void> {
     await bindings[area].load();
     const readFailure = bindings[area].areaStorage.getReadFailure();
     store.dispatch(setReadFailure({ area, readFailure }));
-    return readFailure === null;
   }
 
   async function loadAllAreas(): Promise<void> {
     await Promise.all(STORAGE_AREAS.map(loadArea));
   }
 
-  async function saveArea(area: StorageArea): Promise<boolean> {
-    store.dispatch(setSaveResult({ area, isSaved: await isFulfilled(bindings[area].save()) }));
-    return isSaved(area);
-  }
-
   /** Retries earlier failures too, but reports one again only if its area is `editedArea`. */
   async function saveAllAreas(editedArea?: StorageArea): Promise<void> {
     clearTimeout(debounceTimer);
     for (const area of STORAGE_AREAS) {
-      const shouldReportFailure = isSaved(area) || area === editedArea;
-      if (!(await saveArea(area)) && shouldReportFailure) onSaveFailure(area);
+      const shouldReportFailure = area === editedArea || !getStatus(area).hasUnsavedChanges;
+      const isSaved = await isFulfilled(bindings[area].save());
+      store.dispatch(setSaveResult({ area, isSaved }));
+      if (!isSaved && shouldReportFailure) onSaveFailure(area);
     }
   }
 
+  // One fault usually affects every area, so one retry covers them all.
   async function retryArea(area: StorageArea): Promise<boolean> {
-    const isLoaded = await loadArea(area);
-    return (await saveArea(area)) && isLoaded;
+    await loadAllAreas();
+    await saveAllAreas();
+    const { readFailure, hasUnsavedChanges } = getStatus(area);
+    return readFailure === null && !hasUnsavedChanges;
   }
 
   async function removeFailedKeys(area: StorageArea): Promise<void> {
@@ -136,7 +135,7 @@ export function startPersistence({
 
   return {
     waitUntilLoaded: () => loading,
-    waitUntilSaved: (area) => enqueueTask(() => isSaved(area)),
+    waitUntilSaved: (area) => enqueueTask(() => !getStatus(area).hasUnsavedChanges),
     flush,
     retryArea: (area) => enqueueTask(() => retryArea(area)),
     discardUnreadable: (area) => enqueueTask(() => discardUnreadable(area)),
