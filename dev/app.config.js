@@ -4,4 +4,11 @@ const { getConfig } = require('expo/config');
 const { exp } = getConfig(path.dirname(__dirname), { skipPlugins: true });
 const { name, slug, scheme, version, userInterfaceStyle } = exp;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  web: { favicon: '../assets/images/favicon.png' },
+};

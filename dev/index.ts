@@ -2,7 +2,10 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '../App';
-import { devServices } from './devServices';
+import { devServices as services } from './devServices';
+import { Inspector } from './inspector/Inspector';
 
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { services: devServices }));
+registerRootComponent(() =>
+  createElement(Inspector, { services }, createElement(App, { services })),
+);

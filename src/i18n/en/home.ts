@@ -9,7 +9,6 @@ export const home = {
     off: 'Beat {{beatNumber}}: off',
   },
   editAccents: 'Edit accents',
-  subdivisionTooDense: 'Too fast to subdivide, so only the beats sound.',
   barCounter: 'BPM · Bar {{barNumber}}',
   countIn: 'Count-in {{barNumber}}/{{countInBars}}',
   increaseTempo: '{{stepBpm}} BPM faster',

@@ -11,7 +11,6 @@ export const home: Translation<'home'> = {
     off: '{{beatNumber}}拍目：ミュート',
   },
   editAccents: 'アクセントを編集',
-  subdivisionTooDense: '音符が細かすぎるため、拍だけを鳴らします。',
   barCounter: 'BPM・{{barNumber}}小節目',
   countIn: 'カウント {{barNumber}}/{{countInBars}}',
   increaseTempo: 'テンポを{{stepBpm}}上げる',

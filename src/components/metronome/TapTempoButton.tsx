@@ -1,0 +1,50 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { addTap, getTappedBpm } from '../../rhythm/tapTempo';
+import { useAppDispatch } from '../../state/hooks';
+import { setBpm } from '../../state/slices/metronomeSlice';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+export function TapTempoButton(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const tapTimesMs = useRef<number[]>([]);
+
+  function recordTap(tapTimeMs: number): void {
+    tapTimesMs.current = addTap(tapTimesMs.current, tapTimeMs);
+    const bpm = getTappedBpm(tapTimesMs.current);
+    if (bpm !== null) dispatch(setBpm(bpm));
+  }
+
+  return (
+    <AppPressable
+      aria-label={t('home.tapTempo')}
+      // A busy JS thread does not delay a touch's own timestamp. A key press has none.
+      onPressIn={({ nativeEvent }) => recordTap(nativeEvent.timestamp || performance.now())}
+      // A screen reader activates the button without a touch.
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => recordTap(performance.now())}
+      style={[styles.button, { backgroundColor: colors.surfaceInset }]}
+    >
+      <Icon name="hand-left-outline" size={24} />
+      <AppText variant="label" maxScale={1.4}>
+        {t('home.tap')}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: '28%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+});

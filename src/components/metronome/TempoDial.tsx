@@ -1,0 +1,89 @@
+import { type ReactElement, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { BPM_RANGE } from '../../constants/limits';
+import { useTempoGesture } from '../../hooks/useTempoGesture';
+import { formatBpm, getFeltTempo } from '../../rhythm/tempo';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectMetronome, setBpm } from '../../state/slices/metronomeSlice';
+import { selectDisplayBpm } from '../../state/slices/playbackSlice';
+import { Adjustable } from '../common/Adjustable';
+import { Icon } from '../common/Icon';
+import { NumberInput } from '../common/NumberInput';
+import { DialCaption } from './DialCaption';
+import { DialFace } from './DialFace';
+import { TempoCaption } from './TempoCaption';
+
+const MIN_SIZE_WITH_CHEVRONS = 210;
+
+interface TempoDialProps {
+  size: number;
+  onStep: (deltaBpm: number) => void;
+}
+
+/** The large tempo. A vertical drag changes it, and a tap opens the keypad. */
+export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const bpm = useAppSelector(selectDisplayBpm);
+  const feltTempo = getFeltTempo(useAppSelector(selectMetronome), bpm);
+  const inputRef = useRef<TextInput>(null);
+  const openKeypad = useCallback(() => inputRef.current?.focus(), []);
+  const gesture = useTempoGesture(openKeypad);
+
+  const bpmText = formatBpm(bpm);
+  const fontSize = size * (bpmText.length > 3 ? 0.29 : 0.39);
+  const hasChevrons = size >= MIN_SIZE_WITH_CHEVRONS;
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ width: size, height: size }}>
+        <DialFace bpm={bpm} size={size} />
+        <View style={styles.content}>
+          <View style={styles.upperHalf}>
+            {hasChevrons && <Icon name="chevron-up" size={16} color="textMuted" />}
+            {feltTempo && (
+              <DialCaption
+                dialSize={size}
+                note={feltTempo.noteValue}
+                text={`= ${formatBpm(feltTempo.bpm)}`}
+              />
+            )}
+          </View>
+          <Adjustable
+            name={t('common.tempo')}
+            valueText={`${bpmText} BPM`}
+            onStep={onStep}
+            onActivate={openKeypad}
+          >
+            <NumberInput
+              ref={inputRef}
+              name={t('common.tempo')}
+              valueText={bpmText}
+              range={BPM_RANGE}
+              onCommit={(typedBpm) => dispatch(setBpm(typedBpm))}
+              style={[
+                styles.input,
+                { fontSize, width: size * 0.74, height: size * 0.47, marginVertical: size * -0.05 },
+              ]}
+            />
+          </Adjustable>
+          <View style={styles.lowerHalf}>
+            <TempoCaption dialSize={size} />
+            {hasChevrons && <Icon name="chevron-down" size={16} color="textMuted" />}
+          </View>
+        </View>
+        {/* Takes the touches, so that a drag on the number does not focus the field. */}
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, alignItems: 'center' },
+  upperHalf: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  lowerHalf: { flex: 1.1, alignItems: 'center' },
+  input: { includeFontPadding: false },
+});
