@@ -3,13 +3,12 @@ import {
   BAR_COUNT_RANGE,
   BPM_RANGE,
   BUILD_STEP_RANGE,
-  MAX_NESTED_SUBDIVISION_COUNT,
   NUMERATOR_RANGE,
   POLYRHYTHM_RANGE,
   SWING_PCT_RANGE,
   TUPLET_NEST_RANGE,
 } from '../../constants/limits';
-import { isMetronomeStateConsistent } from '../../rhythm/isMetronomeStateConsistent';
+import { findStateInconsistency } from '../../rhythm/findStateInconsistency';
 import {
   ACCENT_LEVELS,
   DENOMINATORS,
@@ -67,14 +66,11 @@ const fieldsSchema = z.object({
   liveStatus: z.boolean(),
 });
 
-export const metronomeStateSchema: z.ZodType<MetronomeState> = fieldsSchema.refine(
-  isMetronomeStateConsistent,
-  {
-    // The rules allocate the grid, which needs every count to be in range.
-    when: ({ issues }) => issues.length === 0,
-    error:
-      'grouping must sum to num, accents must have num levels, subdivision=nested needs a ' +
-      `tupletNest with outer × inner ≤ ${MAX_NESTED_SUBDIVISION_COUNT}, and accentPattern must ` +
-      'be empty or have one cell for each subdivision',
+export const metronomeStateSchema: z.ZodType<MetronomeState> = fieldsSchema.superRefine(
+  (state, context) => {
+    const message = findStateInconsistency(state);
+    if (message !== null) context.addIssue({ code: 'custom', message });
   },
+  // The rules allocate the grid, which needs every count to be in range.
+  { when: ({ issues }) => issues.length === 0 },
 );
