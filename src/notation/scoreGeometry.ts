@@ -28,7 +28,7 @@ const MAX_SCALE = 1;
 export const SYSTEM_ASCENT = 60;
 /** From the staff line down to the bottom of the roll counts. */
 const SYSTEM_DESCENT = 66;
-const SYSTEM_GAP = 18;
+const SYSTEM_GAP = 24;
 const SYSTEM_PITCH = SYSTEM_ASCENT + SYSTEM_DESCENT + SYSTEM_GAP;
 
 export function getScoreGeometry(

@@ -4,7 +4,7 @@ import { recordShapes, type Transform } from './recordShapes';
 
 export type Point = [x: number, y: number];
 
-const ARC_THICKNESS = 1.9;
+const ARC_THICKNESS = 1.7;
 
 export function drawPolyline(
   kind: ShapeKind,

@@ -1,4 +1,5 @@
 import type { PathShape } from '../drawing/Shape';
+import { getUnionBounds } from '../drawing/bounds';
 import { drawGlyph, getGlyphWidth } from '../drawing/primitives';
 
 // VexFlow's Bravura omits the italic tuplet digits, so time signature digits are slanted instead.
@@ -28,12 +29,13 @@ export function getTupletLabelWidth(label: string): number {
 }
 
 /** `label` has only digits and colons. */
-export function drawTupletLabel(label: string, centerX: number, centerY: number): PathShape[] {
+export function drawTupletLabel(label: string, centerX: number, centerY: number): PathShape {
   const shapes: PathShape[] = [];
   let x = centerX - getTupletLabelWidth(label) / 2;
   for (const character of label) {
     shapes.push(...drawCharacter(character, x, centerY));
     x += getCharacterWidth(character);
   }
-  return shapes;
+  const pathData = shapes.map((shape) => shape.pathData).join('');
+  return { kind: 'tupletNumeral', bounds: getUnionBounds(shapes), pathData, strokeWidth: 0 };
 }

@@ -13,7 +13,7 @@ const GRACE_LINE_WIDTH = 1;
 const GRACE_STEM_LENGTH = 22;
 const GRACE_PITCH = 8.6;
 /** From the centre of the last grace notehead to the centre of the main notehead. */
-const GRACE_OFFSET_X = 13.6;
+const GRACE_OFFSET_X = 14.6;
 
 /** Returns the distance from the centre of a main notehead to the left edge of its first notehead. */
 export function getLeftExtent(graceCount: number): number {

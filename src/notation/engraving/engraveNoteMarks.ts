@@ -12,8 +12,8 @@ const SLASH_SCALE = 0.95;
 /** The outline of the z of a buzz stroke, around its centre. VexFlow has no such glyph. */
 // prettier-ignore
 const BUZZ_OUTLINE = [
-  [5.5, -5.5], [5.5, -3.3], [-2.8, 3], [5.5, 3], [5.5, 5.5],
-  [-5.5, 5.5], [-5.5, 3.3], [2.8, -3], [-5.5, -3], [-5.5, -5.5],
+  [6.5, -5.5], [6.5, -3.8], [-2.4, 3.7], [6, 3.7], [6, 5.5],
+  [-6.5, 5.5], [-6.5, 3.8], [2.4, -3.7], [-6, -3.7], [-6, -5.5],
 ] as const;
 
 /** Returns the middle of the part of the stem between the notehead and the beams. */

@@ -1,6 +1,6 @@
 import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape } from '../drawing/Shape';
-import { doBoundsOverlap, expandBounds, getUnionBounds } from '../drawing/bounds';
+import { doBoundsOverlap, expandBounds } from '../drawing/bounds';
 import { drawPolyline } from '../drawing/primitives';
 import type { PassageTuplet, PlacedNote } from './Passage';
 import { drawTupletLabel } from './drawTupletLabel';
@@ -31,24 +31,26 @@ function engraveTuplet(
   { firstIndex, lastIndex, label }: PassageTuplet,
   beamGroups: readonly PlacedNote[][],
   y: number,
+  isOuter: boolean,
 ): PathShape[] {
   const notes = beamGroups.flat();
   const firstNote = getItemAt(notes, firstIndex);
   const lastNote = getItemAt(notes, lastIndex);
   const left = firstNote.x + STEM_OFFSET_X - BRACKET_OVERHANG;
   const right = lastNote.x + STEM_OFFSET_X + BRACKET_OVERHANG;
-  const labelShapes = drawTupletLabel(label, (left + right) / 2, y);
+  const labelShape = drawTupletLabel(label, (left + right) / 2, y);
 
-  // A beam over exactly the tuplet's notes already shows its extent.
+  // A beam over exactly the tuplet's notes shows its extent, unless other tuplets lie between.
   const isWholeBeam = beamGroups.some(
     (group) => group[0] === firstNote && group.at(-1) === lastNote,
   );
-  if (isWholeBeam) return labelShapes;
+  if (isWholeBeam && !isOuter) return [labelShape];
 
-  const labelBounds = expandBounds(getUnionBounds(labelShapes), LABEL_PADDING);
-  if (labelBounds.left - left < BRACKET_OVERHANG) return labelShapes;
+  const labelBounds = expandBounds(labelShape.bounds, LABEL_PADDING);
+  const hasRoomForBracket = labelBounds.left - left >= BRACKET_OVERHANG;
+  if (!hasRoomForBracket) return [labelShape];
   return [
-    ...labelShapes,
+    labelShape,
     ...drawBracketSide(left, labelBounds.left, y),
     ...drawBracketSide(right, labelBounds.right, y),
   ];
@@ -63,7 +65,7 @@ export function engraveTuplets(
 ): PathShape[] {
   const engraveRows = (firstRowY: number): PathShape[] =>
     tupletRows.flatMap((row, rowIndex) =>
-      row.flatMap((tuplet) => engraveTuplet(tuplet, beamGroups, firstRowY - rowIndex * ROW_PITCH)),
+      row.flatMap((tuplet) => engraveTuplet(tuplet, beamGroups, firstRowY - rowIndex * ROW_PITCH, rowIndex > 0)),
     );
 
   const shapes = engraveRows(stemTipY - FIRST_ROW_OFFSET);

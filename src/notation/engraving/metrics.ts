@@ -8,7 +8,7 @@ export const BEAM_PITCH = 1.5 * BEAM_THICKNESS;
 /** From the centre of a notehead to the centre of its stem. */
 export const STEM_OFFSET_X = (NOTEHEAD_WIDTH - STEM_WIDTH) / 2;
 
-export const SLASH_PITCH = 7;
+export const SLASH_PITCH = 7.6;
 export const THIN_LINE_WIDTH = 1.2;
 
 /** VexFlow has no beams or flags for a shorter note. */

@@ -7,20 +7,21 @@ import { engravePassage } from '../engraving/engravePassage';
 import { THIN_LINE_WIDTH } from '../engraving/metrics';
 import { getGridPassages, type GridPassage } from './getGridPassages';
 import {
-  getDividerOffset,
   getMinPassageWidth,
   getStemLength,
   PASSAGE_LEFT_MARGIN,
 } from './passageSize';
 
-// Points per unit. A notehead is 7.4 points wide at the largest scale and 5.4 at the smallest.
+// Points per unit. A notehead is 7.4 points wide at the largest scale and 6 at the smallest.
 const MAX_SCALE = 0.62;
-const MIN_READABLE_SCALE = 0.45;
+const MIN_READABLE_SCALE = 0.5;
 
 /** Keeps the few notes of a short passage together. */
 const MAX_NOTE_PITCH = 110;
 const MAX_BEAT_NOTE_PITCH = 34;
 const VERTICAL_MARGIN = 1;
+/** How far a divider stands from one note to the next: past halfway, to clear a flag. */
+const DIVIDER_FRACTION = 0.6;
 const DIVIDER_TOP = -24;
 const DIVIDER_BOTTOM = 6;
 
@@ -49,8 +50,9 @@ function engraveStrip(passage: GridPassage, width: number): PathShape[] {
   const startX = PASSAGE_LEFT_MARGIN + (availableWidth - passageWidth) / 2;
 
   const dividers = groupStartIndices.flatMap((index) => {
-    const x =
-      startX + getItemAt(notes, index).position * passageWidth - getDividerOffset(passage, index);
+    const previousPosition = getItemAt(notes, index - 1).position;
+    const gap = getItemAt(notes, index).position - previousPosition;
+    const x = startX + (previousPosition + DIVIDER_FRACTION * gap) * passageWidth;
     return drawPolyline(
       'groupDivider',
       [

@@ -1,4 +1,3 @@
-import { getItemAt } from '../../utils/getItemAt';
 import type { Passage, PassageNote } from '../engraving/Passage';
 import { getTupletLabelWidth } from '../engraving/drawTupletLabel';
 import { getBeamGroups, isBeamable } from '../engraving/getBeamGroups';
@@ -8,7 +7,7 @@ import type { GridPassage } from './getGridPassages';
 
 const NOTE_GAP = 2.6;
 const LABEL_GAP = 6;
-const GROUP_DIVIDER_WIDTH = 6;
+const GROUP_DIVIDER_WIDTH = 9;
 /** Covers a whole notehead and every rest. */
 const WIDE_SYMBOL_WIDTH = 20;
 const MIN_STEM_LENGTH = 34;
@@ -53,9 +52,4 @@ export function getStemLength({ notes }: Passage): number {
       BARE_STEM_LENGTH + getBeamCount(value) * BEAM_PITCH + slashCount * SLASH_PITCH,
   );
   return Math.max(MIN_STEM_LENGTH, ...lengths);
-}
-
-/** Returns the distance from the centre of the note at `index` back to its group divider. */
-export function getDividerOffset({ notes }: Passage, index: number): number {
-  return (getSymbolWidth(getItemAt(notes, index)) + NOTE_GAP + GROUP_DIVIDER_WIDTH) / 2;
 }
