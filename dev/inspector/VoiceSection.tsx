@@ -20,9 +20,12 @@ export function VoiceSection({ shortcuts }: VoiceSectionProps): ReactElement {
     <InspectorSection
       title="Voice commands"
       actions={[
-        { label: 'Start', onPress: () => setReply(shortcuts.start(parseTypedInteger(bpmText))) },
-        { label: 'Stop', onPress: () => setReply(shortcuts.stop()) },
-        { label: 'Open preset', onPress: () => setReply(shortcuts.openPreset(presetName)) },
+        {
+          label: 'Say start',
+          onPress: () => setReply(shortcuts.start(parseTypedInteger(bpmText))),
+        },
+        { label: 'Say stop', onPress: () => setReply(shortcuts.stop()) },
+        { label: 'Say preset', onPress: () => setReply(shortcuts.openPreset(presetName)) },
         { label: 'Invalid link', onPress: () => setReply(shortcuts.rejectLink()) },
       ]}
       output={reply && `${reply.isSuccess ? 'Reply' : 'Error'}: ${reply.message}`}

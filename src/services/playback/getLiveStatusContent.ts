@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import { formatBpm } from '../../rhythm/tempo';
 import type { Language } from '../../types/language';
+import { formatMeter } from '../../utils/formatMeter';
 import type { LiveStatusContent } from '../liveStatus/LiveStatus';
 import type { PlaybackTimeline } from './ClockReading';
 import { getTimelineMeter } from './getTimelineMeter';
@@ -22,14 +23,13 @@ export function getLiveStatusContent(
   language: Language,
 ): LiveStatusContent {
   const t = i18n.getFixedT(language);
-  const { num, den } = getTimelineMeter(timeline);
   return {
     title:
       timeline.kind === 'metronome'
         ? t('playback.metronome')
         : timeline.setup.exercise.title[language],
     tempoText: getTempoText(timeline, soundingBpm),
-    meterText: `${num}/${den}`,
+    meterText: formatMeter(getTimelineMeter(timeline)),
     // A count-in reads the same, so the text stays true if the phone is locked during it.
     playStateText: t('playback.playing'),
   };
