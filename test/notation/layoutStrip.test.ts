@@ -1,47 +1,34 @@
 import fc from 'fast-check';
-import { DEFAULT_METRONOME_STATE } from '../../src/constants/defaultMetronomeState';
 import { getBeamGroups } from '../../src/notation/engraving/getBeamGroups';
 import { layoutStrip, selectStripPassage } from '../../src/notation/subdivision/layoutStrip';
-import type { MetronomeState } from '../../src/types/metronome';
+import { createMetronomeState, type MetronomeOverrides } from '../support/createMetronomeState';
 import { metronomeStateArbitrary } from '../support/metronomeStateArbitrary';
 import { findClippedShapes, findCollisions } from './support/layoutFaults';
 import { getShapes } from './support/readLayout';
 
-const SEVEN_EIGHT: Partial<MetronomeState> = {
-  num: 7,
-  den: 8,
-  grouping: [2, 2, 3],
-  accents: ['accent', 'normal', 'accent', 'normal', 'accent', 'normal', 'normal'],
-};
-
-function createMeter(num: number, den: MetronomeState['den'], grouping = [num]) {
-  return { num, den, grouping, accents: Array(num).fill('normal') };
-}
-
-function createNest(outer: number, inner: number): Partial<MetronomeState> {
+function createNest(outer: number, inner: number): MetronomeOverrides {
   return { subdivision: 'nested', tupletNest: { outer, inner } };
 }
 
-function createPolyrhythm(a: number): Partial<MetronomeState> {
-  return { poly: { ...DEFAULT_METRONOME_STATE.poly, mode: 'rhythm', a } };
-}
-
-function selectPassage(overrides: Partial<MetronomeState>) {
-  return selectStripPassage({ ...DEFAULT_METRONOME_STATE, ...overrides }, 240, 200);
+function selectPassage(overrides: MetronomeOverrides) {
+  return selectStripPassage(createMetronomeState(overrides), 240, 200);
 }
 
 /** Writes note values, joined by `-` under a beam, with `r` for a rest, `>` and `/` as printed. */
-function getRhythmText(overrides: Partial<MetronomeState>) {
+function getRhythmText(overrides: MetronomeOverrides) {
   return getBeamGroups(selectPassage(overrides).notes)
     .map((group) =>
       group
-        .map(({ value, isRest, isAccented, slashCount = 0 }) => `${value}${isRest ? 'r' : ''}${'/'.repeat(slashCount)}${isAccented ? '>' : ''}`)
+        .map(
+          ({ value, isRest, isAccented, slashCount = 0 }) =>
+            `${value}${isRest ? 'r' : ''}${'/'.repeat(slashCount)}${isAccented ? '>' : ''}`,
+        )
         .join('-'),
     )
     .join(' ');
 }
 
-function getTupletLabels(overrides: Partial<MetronomeState>) {
+function getTupletLabels(overrides: MetronomeOverrides) {
   return selectPassage(overrides).tupletRows.map((row) => row.map(({ label }) => label).join(' '));
 }
 
@@ -51,7 +38,7 @@ describe('meter and subdivision', () => {
   });
 
   test('beams 7/8 by its grouping', () => {
-    expect(getRhythmText(SEVEN_EIGHT)).toBe('8-8 8-8 8-8-8');
+    expect(getRhythmText({ num: 7, den: 8, grouping: [2, 2, 3] })).toBe('8-8 8-8 8-8-8');
   });
 
   test.each([
@@ -61,11 +48,11 @@ describe('meter and subdivision', () => {
     [8, '16-16'],
     [16, '32-32'],
   ] as const)('halves a beat of den=%i as %s', (den, expected) => {
-    expect(getRhythmText({ ...createMeter(1, den), subdivision: 'eighth' })).toBe(expected);
+    expect(getRhythmText({ num: 1, den, subdivision: 'eighth' })).toBe(expected);
   });
 
   test('divides the groups of 5/4 with a line', () => {
-    const layout = layoutStrip(selectPassage(createMeter(5, 4, [3, 2])), 240, 48);
+    const layout = layoutStrip(selectPassage({ num: 5, grouping: [3, 2] }), 240, 48);
 
     expect(getShapes(layout, 'groupDivider')).toHaveLength(1);
   });
@@ -75,7 +62,9 @@ describe('meter and subdivision', () => {
   });
 
   test('writes a beat that is off as a rest', () => {
-    expect(getRhythmText({ subdivision: 'eighth', accents: ['off', 'normal', 'off', 'normal'] })).toBe('8r 8 8-8 8r 8 8-8');
+    expect(
+      getRhythmText({ subdivision: 'eighth', accents: ['off', 'normal', 'off', 'normal'] }),
+    ).toBe('8r 8 8-8 8r 8 8-8');
   });
 
   test('marks the accent pattern', () => {
@@ -85,27 +74,36 @@ describe('meter and subdivision', () => {
   });
 
   test('shows one beat of 32/16 in septuplets', () => {
-    expect(getRhythmText({ ...createMeter(32, 16), subdivision: 'septuplet' })).toBe('64-64-64-64-64-64-64');
+    expect(getRhythmText({ num: 32, den: 16, subdivision: 'septuplet' })).toBe(
+      '64-64-64-64-64-64-64',
+    );
   });
 });
 
 describe('feel', () => {
   test('spaces swung 8ths by the swing ratio', () => {
-    const { notes } = selectPassage({ ...createMeter(1, 4), feel: 'swing', swingPct: 70 });
+    const { notes } = selectPassage({ num: 1, den: 4, feel: 'swing', swingPct: 70 });
 
-    expect(notes).toMatchObject([{ position: 0, value: 8 }, { position: 0.7, value: 8 }]);
+    expect(notes).toMatchObject([
+      { position: 0, value: 8 },
+      { position: 0.7, value: 8 },
+    ]);
   });
 
   test('writes a shuffle as a triplet quarter and 8th', () => {
-    expect(getRhythmText({ ...createMeter(2, 4), feel: 'shuffle' })).toBe('4 8 4 8');
+    expect(getRhythmText({ num: 2, den: 4, feel: 'shuffle' })).toBe('4 8 4 8');
   });
 
   test('writes shuffled 16ths in their triplet rhythm', () => {
-    expect(getRhythmText({ ...createMeter(1, 4), feel: 'shuffle', subdivision: 'sixteenth' })).toBe('8-8-16-16');
+    expect(getRhythmText({ num: 1, den: 4, feel: 'shuffle', subdivision: 'sixteenth' })).toBe(
+      '8-8-16-16',
+    );
   });
 
   test('keeps triplets even under a shuffle', () => {
-    expect(getRhythmText({ ...createMeter(1, 4), feel: 'shuffle', subdivision: 'triplet' })).toBe('8-8-8');
+    expect(getRhythmText({ num: 1, den: 4, feel: 'shuffle', subdivision: 'triplet' })).toBe(
+      '8-8-8',
+    );
   });
 });
 
@@ -131,19 +129,22 @@ describe('nested tuplets', () => {
 
 describe('polyrhythm', () => {
   test('writes 3 across 4/4 as half notes', () => {
-    expect(getRhythmText(createPolyrhythm(3))).toBe('2 2 2');
+    expect(getRhythmText({ poly: { mode: 'rhythm', a: 3 } })).toBe('2 2 2');
   });
 
   test('puts the tuplet of layer A above those of its subdivision', () => {
-    expect(getTupletLabels({ ...createPolyrhythm(5), subdivision: 'triplet' })).toEqual(['3 3 3 3 3', '5']);
+    expect(getTupletLabels({ poly: { mode: 'rhythm', a: 5 }, subdivision: 'triplet' })).toEqual([
+      '3 3 3 3 3',
+      '5',
+    ]);
   });
 
   test('needs no tuplet for 8 across 4/4', () => {
-    expect(getTupletLabels(createPolyrhythm(8))).toEqual([]);
+    expect(getTupletLabels({ poly: { mode: 'rhythm', a: 8 } })).toEqual([]);
   });
 
   test('states the ratio for 3 across 32/4', () => {
-    expect(getTupletLabels({ ...createMeter(32, 4), ...createPolyrhythm(3) })).toEqual(['3:32']);
+    expect(getTupletLabels({ num: 32, den: 4, poly: { mode: 'rhythm', a: 3 } })).toEqual(['3:32']);
   });
 });
 

@@ -11,19 +11,24 @@ describe.each([
   { width: 772, beatsPerSystem: 4 },
   { width: 272, beatsPerSystem: 2 },
   { width: 480, beatsPerSystem: 8 },
-] as const)('every score at width=$width, beatsPerSystem=$beatsPerSystem', ({ width, beatsPerSystem }) => {
-  function findLibraryFaults(isSwapped: boolean, findFaults: (layout: Layout) => string[]) {
-    const geometry = getScoreGeometry(width, beatsPerSystem);
-    return EXERCISES.flatMap((exercise) =>
-      findFaults(layoutScore(exercise, isSwapped, geometry)).map((fault) => `${exercise.id}: ${fault}`),
-    );
-  }
+] as const)(
+  'every score at width=$width, beatsPerSystem=$beatsPerSystem',
+  ({ width, beatsPerSystem }) => {
+    function findLibraryFaults(isSwapped: boolean, findFaults: (layout: Layout) => string[]) {
+      const geometry = getScoreGeometry(width, beatsPerSystem);
+      return EXERCISES.flatMap((exercise) =>
+        findFaults(layoutScore(exercise, isSwapped, geometry)).map(
+          (fault) => `${exercise.id}: ${fault}`,
+        ),
+      );
+    }
 
-  test.each([false, true])('has no overlapping symbols when isSwapped=%s', (isSwapped) => {
-    expect(findLibraryFaults(isSwapped, findCollisions)).toEqual([]);
-  });
+    test.each([false, true])('has no overlapping symbols when isSwapped=%s', (isSwapped) => {
+      expect(findLibraryFaults(isSwapped, findCollisions)).toEqual([]);
+    });
 
-  test.each([false, true])('has no clipped symbol when isSwapped=%s', (isSwapped) => {
-    expect(findLibraryFaults(isSwapped, findClippedShapes)).toEqual([]);
-  });
-});
+    test.each([false, true])('has no clipped symbol when isSwapped=%s', (isSwapped) => {
+      expect(findLibraryFaults(isSwapped, findClippedShapes)).toEqual([]);
+    });
+  },
+);

@@ -34,8 +34,11 @@ export const NotationSvg = memo(function NotationSvg({
       {drawing.textLayers.map((layer) => (
         <Text
           key={`${layer.color} ${layer.fontSize}`}
+          /* eslint-disable @typescript-eslint/no-deprecated -- On Text these are the SVG character
+             positions. Their types inherit the notice of the transform props of the same name. */
           x={layer.xs}
           y={layer.baselineYs}
+          /* eslint-enable @typescript-eslint/no-deprecated */
           fill={colors[color ?? layer.color]}
           fontFamily={FONTS.numeral}
           fontSize={layer.fontSize}

@@ -20,7 +20,10 @@ export function engravePassage(passage: Passage, placement: PassagePlacement): P
   }));
   const beamGroups = getBeamGroups(notes);
   const tupletEndNotes = new Set(
-    passage.tupletRows.flat().filter(({ firstIndex, lastIndex }) => firstIndex < lastIndex).map(({ lastIndex }) => notes[lastIndex]),
+    passage.tupletRows
+      .flat()
+      .filter(({ firstIndex, lastIndex }) => firstIndex < lastIndex)
+      .map(({ lastIndex }) => notes[lastIndex]),
   );
 
   // VexFlow draws a flag outside any named group.

@@ -65,7 +65,9 @@ export function engraveTuplets(
 ): PathShape[] {
   const engraveRows = (firstRowY: number): PathShape[] =>
     tupletRows.flatMap((row, rowIndex) =>
-      row.flatMap((tuplet) => engraveTuplet(tuplet, beamGroups, firstRowY - rowIndex * ROW_PITCH, rowIndex > 0)),
+      row.flatMap((tuplet) =>
+        engraveTuplet(tuplet, beamGroups, firstRowY - rowIndex * ROW_PITCH, rowIndex > 0),
+      ),
     );
 
   const shapes = engraveRows(stemTipY - FIRST_ROW_OFFSET);

@@ -19,6 +19,9 @@ interface WrittenBeat {
   barTupletLabel: string | null;
 }
 
+/** No strip is wide enough for more, so a bar of up to 2,048 notes is not built to be discarded. */
+const MAX_BAR_NOTE_COUNT = 128;
+
 function getWrittenBeat(state: MetronomeState): WrittenBeat {
   const { beatCount } = getGrid(state);
   const exactValue = (beatCount * state.den) / state.num;
@@ -104,5 +107,9 @@ export function getGridPassages(state: MetronomeState): GridPassage[] {
     isWholeBar: false,
     groupStartIndices: [],
   }));
-  return [getBarPassage(state, getItemAt(notations, 0), beat), ...beatPassages];
+
+  const fullestNotation = getItemAt(notations, 0);
+  const barNoteCount = getGrid(state).beatCount * fullestNotation.notes.length;
+  if (barNoteCount > MAX_BAR_NOTE_COUNT) return beatPassages;
+  return [getBarPassage(state, fullestNotation, beat), ...beatPassages];
 }

@@ -6,11 +6,7 @@ import { drawPolyline } from '../drawing/primitives';
 import { engravePassage } from '../engraving/engravePassage';
 import { THIN_LINE_WIDTH } from '../engraving/metrics';
 import { getGridPassages, type GridPassage } from './getGridPassages';
-import {
-  getMinPassageWidth,
-  getStemLength,
-  PASSAGE_LEFT_MARGIN,
-} from './passageSize';
+import { getMinPassageWidth, getStemLength, PASSAGE_LEFT_MARGIN } from './passageSize';
 
 // Points per unit. A notehead is 7.4 points wide at the largest scale and 6 at the smallest.
 const MAX_SCALE = 0.62;

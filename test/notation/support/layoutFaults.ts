@@ -9,7 +9,10 @@ const JOINED_KINDS: Partial<Record<ShapeKind, ShapeKind[]>> = {
 };
 
 function areJoined(first: Shape, second: Shape) {
-  return JOINED_KINDS[first.kind]?.includes(second.kind) || JOINED_KINDS[second.kind]?.includes(first.kind);
+  return (
+    JOINED_KINDS[first.kind]?.includes(second.kind) ||
+    JOINED_KINDS[second.kind]?.includes(first.kind)
+  );
 }
 
 /** The box of a flag reaches down to the corner of its own notehead's box, though its ink does not. */

@@ -28,9 +28,14 @@ export function readRollBrackets(layout: Layout) {
       const { left, top } = leftHalf.bounds;
       const { right } = halves[2 * index + 1].bounds;
       const isNear = (shape: Shape) =>
-        getCenterX(shape) > left && getCenterX(shape) < right && Math.abs(shape.bounds.bottom - top) < 20;
+        getCenterX(shape) > left &&
+        getCenterX(shape) < right &&
+        Math.abs(shape.bounds.bottom - top) < 20;
       const letters = getLetters(layout).filter(isNear);
-      const edgeErrors = [letters[0].bounds.left - left, letters[letters.length - 1].bounds.right - right];
+      const edgeErrors = [
+        letters[0].bounds.left - left,
+        letters[letters.length - 1].bounds.right - right,
+      ];
       return {
         letters: getText(letters),
         count: getText(getShapes(layout, 'rollCount').filter(isNear)),
