@@ -1,6 +1,6 @@
 import type { StrokeType } from '../../src/types/exercise';
 import type { SoundSet } from '../../src/types/metronome';
-import { createRandom } from './createRandom';
+import { createRandom } from '../createRandom';
 import type { Instrument, Mode } from './synthesizeHit';
 
 /** A cymbal's modes are dense and inharmonic, so random frequencies model them well. */

@@ -1,5 +1,5 @@
 import { convertFramesToSeconds, convertSecondsToFrames } from '../../src/services/audio/pcm';
-import type { Random } from './createRandom';
+import type { Random } from '../createRandom';
 import { applyBandPass, getEnergy, type Signal } from './signal';
 
 interface Envelope {

@@ -1,7 +1,7 @@
 import { type Hand, HANDS, STROKE_TYPES } from '../../src/types/exercise';
 import { SOUND_SETS } from '../../src/types/metronome';
 import { CLICK_ROLES, type ClickRole, type SampleId } from '../../src/types/sound';
-import { createRandom } from './createRandom';
+import { createRandom } from '../createRandom';
 import {
   CLICK_INSTRUMENTS,
   COUNT_IN_INSTRUMENT,
@@ -28,7 +28,7 @@ const ROLE_ARTICULATIONS: Record<ClickRole, Articulation> = {
 const HAND_SEMITONES: Record<Hand, number> = { R: 0, L: -0.8 };
 
 /** The same for every stroke and both hands: dynamics come from the gains of the sound events. */
-const STROKE_LOUDNESS_DB = -14.5;
+const STROKE_LOUDNESS_DB = -15.5;
 
 function getPitchRatio(semitones: number): number {
   return 2 ** (semitones / 12);
