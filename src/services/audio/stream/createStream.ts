@@ -46,6 +46,7 @@ export function createStream(
   // Loading can end before the listener is attached.
   let isLoaded = player.readStatus().isLoaded;
   let isPlayRequested = false;
+  let playingIndex = 0;
   let clock: StreamClock | null = null;
   let cancelTimeout: Cancel | null = null;
 
@@ -73,10 +74,10 @@ export function createStream(
       return;
     }
     const anchor = clock.addReading(getPlayedSeconds(status), context.getMonotonicMs());
-    if (!anchor) return;
-    writer.updateQueue(status.segmentIndex);
+    if (anchor) playingIndex = status.segmentIndex;
+    writer.updateQueue(playingIndex);
     // This comes last because a listener can dispose the stream.
-    context.onClock(anchor, timeline);
+    if (anchor) context.onClock(anchor, timeline);
   }
 
   function watchProgress(previousSeconds: number): void {

@@ -1,8 +1,10 @@
 import type { ClockAnchor } from '../../../types/playback';
+import { STATUS_INTERVAL_MS } from '../AudioBackend';
 
 /** At a boundary iOS can pair one segment's index with another's position, which is 4 s or more off. */
 const MAX_JUMP_SECONDS = 1;
-const MAX_REJECTED_READING_COUNT = 5;
+/** Five status events in a row. It is a time because a JS stall delivers many events at once. */
+const MAX_IMPLAUSIBLE_MS = 4 * STATUS_INTERVAL_MS;
 /** A player's position is unsteady just after it starts. */
 const SETTLING_SECONDS = 1;
 
@@ -15,7 +17,7 @@ export interface StreamTiming {
 export interface StreamClock {
   /**
    * Returns the new anchor, or null if the reading is ignored.
-   * Throws after too many implausible readings in a row.
+   * Throws if the readings stay implausible.
    */
   addReading: (playedSeconds: number, monotonicMs: number) => ClockAnchor | null;
   /** Returns null until the position has settled. */
@@ -30,7 +32,7 @@ export function extrapolateAudioSeconds(anchor: ClockAnchor, monotonicMs: number
 export function createStreamClock(startSeconds: number, playMs: number): StreamClock {
   let anchor: ClockAnchor | null = null;
   let startLatencySeconds: number | null = null;
-  let rejectedReadingCount = 0;
+  let implausibleSinceMs: number | null = null;
 
   function isPlausible({ audioSeconds, monotonicMs }: ClockAnchor): boolean {
     if (!anchor) return Number.isFinite(audioSeconds);
@@ -45,14 +47,14 @@ export function createStreamClock(startSeconds: number, playMs: number): StreamC
 
       const reading = { audioSeconds: startSeconds + playedSeconds, monotonicMs };
       if (!isPlausible(reading)) {
-        rejectedReadingCount++;
-        if (rejectedReadingCount < MAX_REJECTED_READING_COUNT) return null;
+        implausibleSinceMs ??= monotonicMs;
+        if (monotonicMs - implausibleSinceMs < MAX_IMPLAUSIBLE_MS) return null;
         throw new Error(
-          `${rejectedReadingCount} implausible clock readings in a row, the last with playedSeconds=${playedSeconds}`,
+          `clock readings were implausible for ${MAX_IMPLAUSIBLE_MS} ms: playedSeconds=${playedSeconds}`,
         );
       }
 
-      rejectedReadingCount = 0;
+      implausibleSinceMs = null;
       anchor = reading;
       if (playedSeconds >= SETTLING_SECONDS) {
         startLatencySeconds ??= (monotonicMs - playMs) / 1000 - playedSeconds;
