@@ -10,5 +10,5 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
-  web: { favicon: '../assets/images/favicon.png' },
+  web: { favicon: require.resolve('../assets/images/favicon.png') },
 };

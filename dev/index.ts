@@ -1,11 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
-import { App } from '../App';
-import { devServices as services } from './devServices';
-import { Inspector } from './inspector/Inspector';
+import { DevApp } from './DevApp';
 
 void preventAutoHideAsync();
-registerRootComponent(() =>
-  createElement(Inspector, { services }, createElement(App, { services })),
-);
+registerRootComponent(DevApp);

@@ -10,10 +10,12 @@ interface HomeLayout {
   /** True in a short window, where rows are lower to leave room for the dial. */
   isCompact: boolean;
   hasSetupCards: boolean;
+  areBadgesBelowDial: boolean;
   /** The margin around and between the columns. */
   gutter: number;
   columnWidth: number;
   beatRowHeight: number;
+  minDialSize: number;
 }
 
 export function useHomeLayout(): HomeLayout {
@@ -29,10 +31,12 @@ export function useHomeLayout(): HomeLayout {
     isTwoColumn,
     isCompact,
     hasSetupCards: isTablet || isLargeText,
+    areBadgesBelowDial: sizeClass !== 'phoneLandscape',
     gutter,
     columnWidth: isTwoColumn
       ? (Math.min(contentWidth, MAX_WIDTH.twoColumns) - 3 * gutter) / 2
       : Math.min(contentWidth, MAX_WIDTH.oneColumn) - 2 * gutter,
-    beatRowHeight: isTablet ? 88 : phoneBeatRowHeight,
+    beatRowHeight: isTablet ? 104 : phoneBeatRowHeight,
+    minDialSize: isLargeText && !isCompact ? 250 : 150,
   };
 }

@@ -16,8 +16,8 @@ import { selectIsMetronomePlaying } from '../state/slices/playbackSlice';
 
 export function MetronomeScreen(): ReactElement {
   const isPlaying = useAppSelector(selectIsMetronomePlaying);
-  const { isTwoColumn, isCompact, hasSetupCards, gutter, columnWidth, beatRowHeight } =
-    useHomeLayout();
+  const layout = useHomeLayout();
+  const { isTwoColumn, isCompact, hasSetupCards, areBadgesBelowDial, gutter, columnWidth } = layout;
   const rowGap = isCompact ? SPACING.sm : gutter - SPACING.xs;
   // Half of the gutter is padding, so that a scroll view does not clip the cards' shadows.
   const columnStyle = { width: columnWidth + gutter };
@@ -27,15 +27,10 @@ export function MetronomeScreen(): ReactElement {
   const beatSection = (
     <View style={[styles.beatSection, { gap: rowGap }]}>
       <HomeHeader />
-      <BeatCard width={columnWidth} rowHeight={beatRowHeight} />
+      <BeatCard width={columnWidth} rowHeight={layout.beatRowHeight} />
     </View>
   );
-  const setupSection = (
-    <View style={isTwoColumn && styles.content}>
-      <TrainerBadges />
-      {hasSetupCards ? <SetupCards /> : <SheetButtons isCompact={isCompact} />}
-    </View>
-  );
+  const setupSection = hasSetupCards ? <SetupCards /> : <SheetButtons isCompact={isCompact} />;
 
   // The dial keeps its position in the tree in both layouts, so rotating keeps a half-typed tempo.
   return (
@@ -44,15 +39,23 @@ export function MetronomeScreen(): ReactElement {
         <View style={columnStyle}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
             {!isTwoColumn && beatSection}
-            <TempoPanel width={columnWidth} />
+            <TempoPanel width={columnWidth} minHeight={layout.minDialSize} />
+            {areBadgesBelowDial && <TrainerBadges />}
             {!isTwoColumn && setupSection}
           </ScrollView>
           <Transport style={paddingStyle} />
         </View>
         {isTwoColumn && (
           <View style={columnStyle}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                contentStyle,
+                areBadgesBelowDial ? styles.centered : styles.spread,
+              ]}
+            >
               {beatSection}
+              <View style={styles.middleSection}>{!areBadgesBelowDial && <TrainerBadges />}</View>
               {setupSection}
             </ScrollView>
           </View>
@@ -65,5 +68,8 @@ export function MetronomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   content: { flexGrow: 1 },
+  centered: { justifyContent: 'center' },
+  spread: { justifyContent: 'space-between' },
+  middleSection: { minHeight: SPACING.lg },
   beatSection: { marginBottom: SPACING.xs },
 });

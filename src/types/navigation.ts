@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { CategoryId } from './exercise';
 
 // React Navigation requires type aliases here: an interface has no implicit index signature.
 
 export type PracticeStackParams = {
   Practice: undefined;
-  Category: { categoryId: string };
+  /** Opens at the card of `exerciseId`, or at the first. */
+  Category: { categoryId: CategoryId; exerciseId?: string };
 };
 
 export type LogStackParams = {

@@ -1,12 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
-import { createFakeAudioSession } from '../../dev/fakes/createFakeAudioSession';
-import { createFakeLiveStatus } from '../../dev/fakes/createFakeLiveStatus';
-import { createFakeShortcuts } from '../../dev/fakes/createFakeShortcuts';
-import { createFakeWatchLink } from '../../dev/fakes/createFakeWatchLink';
-import { createFakeAudioEngine } from '../fakes/createFakeAudioEngine';
-import { createFakeHaptics } from '../fakes/createFakeHaptics';
-import { createFakeKeepAwake } from '../fakes/createFakeKeepAwake';
+import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { type AppSeed, getSeedValues } from './appSeed';
 
@@ -20,14 +14,8 @@ interface RenderOptions extends AppSeed {
 export async function renderApp({ storage, fontScale = 1, ...seed }: RenderOptions = {}) {
   jest.useFakeTimers();
   const services = {
-    audioEngine: createFakeAudioEngine(),
-    audioSession: createFakeAudioSession(),
-    haptics: createFakeHaptics(),
-    keepAwake: createFakeKeepAwake(),
-    liveStatus: createFakeLiveStatus(),
-    shortcuts: createFakeShortcuts(),
+    ...createFakeServices(),
     storage: storage ?? createFakeStorage(getSeedValues(seed)),
-    watchLink: createFakeWatchLink(),
     getFontScale: () => fontScale,
   };
   render(<App services={services} />);

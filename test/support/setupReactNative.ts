@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
+import { flushUiThread } from './flushUiThread';
 import { setWindowSize } from './setWindowSize';
 
 jest.mock('react-native-worklets', () =>
@@ -18,4 +19,5 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 setUpTests();
+beforeEach(flushUiThread);
 beforeEach(() => setWindowSize(390, 844));

@@ -1,11 +1,11 @@
-import { type ReactElement, type Ref, useEffect, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { Range } from '../../constants/limits';
 import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { parseTypedInteger } from '../../utils/parseTypedInteger';
-import { clampToRange } from '../../utils/range';
+import { clampToRange, isInRange } from '../../utils/range';
 import { showToast } from '../../utils/showToast';
 
 interface NumberInputProps extends Pick<TextInputProps, 'style'> {
@@ -52,6 +52,13 @@ export function NumberInput({
       showToast({ message: t('common.belowMinimum', { name, ...range }) });
     onCommit(clampToRange(typedValue, range));
   }
+
+  // A rotation can remove the field without blurring it.
+  const commitValidDraft = useEffectEvent(() => {
+    const typedValue = parseTypedInteger(draft ?? '');
+    if (typedValue !== null && isInRange(typedValue, range)) onCommit(typedValue);
+  });
+  useEffect(() => () => commitValidDraft(), []);
 
   function handleBlur(): void {
     if (draft) commitText(draft);

@@ -6,13 +6,11 @@ import Animated, {
   useDerivedValue,
   useReducedMotion,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
-import { type ColorName, RADIUS } from '../../constants/theme';
+import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { AccentLevel } from '../../types/metronome';
 import type { SoundingBeat } from '../../types/playbackClock';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { BeatLabel } from './BeatLabel';
 
 const DECAY_SECONDS = 0.24;
 
@@ -52,67 +50,53 @@ export const BeatCell = memo(function BeatCell({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const { fill, content, light } = TONE_COLORS[tone];
+  // A cell too narrow for a label needs more colour to be seen.
+  const restingIntensity = hasLabel || tone === 'silent' ? 0 : 0.22;
 
-  // This value stops changing after the decay, so a cell at rest updates no style.
-  const decayProgress = useDerivedValue(() => {
+  // Null during other beats. It stops changing after the decay, so a cell at rest updates no style.
+  const intensity = useDerivedValue(() => {
     const beat = soundingBeat.get();
-    return beat?.beatIndex === beatIndex ? Math.min(1, beat.elapsedSeconds / DECAY_SECONDS) : null;
+    if (beat?.beatIndex !== beatIndex) return null;
+    return isMotionReduced ? 1 : Math.max(0, 1 - (beat.elapsedSeconds / DECAY_SECONDS) ** 3);
   });
-  const outlineStyle = useAnimatedStyle(() => ({ opacity: decayProgress.get() === null ? 0 : 1 }));
+  const outlineStyle = useAnimatedStyle(() => ({ opacity: intensity.get() === null ? 0 : 1 }));
   const lightStyle = useAnimatedStyle(() => ({
-    opacity: isMotionReduced ? 1 : 1 - (decayProgress.get() ?? 1) ** 3,
+    opacity: Math.max(intensity.get() ?? 0, restingIntensity),
   }));
-
-  function renderLabel(color: ColorName): ReactElement | null {
-    if (!hasLabel) return null;
-    if (level === 'off') return <Icon name="volume-mute" size={14} color={color} />;
-    return (
-      <>
-        {level === 'accent' && rowHeight >= 44 && (
-          <Svg width={14} height={11} viewBox="0 0 14 11">
-            <Path
-              d="M1 1l12 4-12 4"
-              fill="none"
-              stroke={colors[color]}
-              strokeWidth={1.8}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
-        )}
-        <AppText variant="numeralSmall" color={color} maxScale={1}>
-          {beatIndex + 1}
-        </AppText>
-      </>
-    );
-  }
+  // The label switches colour in one step, because a cross-fade passes through an unreadable grey.
+  const litLabelStyle = useAnimatedStyle(() => ({ opacity: (intensity.get() ?? 0) > 0.5 ? 1 : 0 }));
+  const labelProps = { beatIndex, level, rowHeight };
 
   return (
     <View
       aria-hidden
       style={[
-        styles.shape,
+        styles.cell,
         { height: rowHeight * HEIGHT_RATIOS[level], backgroundColor: colors[fill] },
       ]}
     >
       {tone === 'silent' && (
         <View style={[styles.overlay, styles.silent, { borderColor: colors.outlineStrong }]} />
       )}
-      {renderLabel(content)}
-      <Animated.View testID={testID} style={[styles.overlay, outlineStyle]}>
-        <View style={[styles.overlay, styles.outline, { borderColor: colors[light] }]} />
-        <Animated.View
-          style={[styles.overlay, styles.shape, { backgroundColor: colors[light] }, lightStyle]}
-        >
-          {renderLabel('surface')}
-        </Animated.View>
-      </Animated.View>
+      <Animated.View style={[styles.overlay, { backgroundColor: colors[light] }, lightStyle]} />
+      <Animated.View
+        testID={testID}
+        style={[styles.overlay, styles.outline, { borderColor: colors[light] }, outlineStyle]}
+      />
+      {hasLabel && (
+        <>
+          <BeatLabel {...labelProps} color={content} />
+          <Animated.View style={[styles.overlay, litLabelStyle]}>
+            <BeatLabel {...labelProps} color="surface" />
+          </Animated.View>
+        </>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  shape: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile },
+  cell: { borderRadius: RADIUS.tile },
   overlay: { position: 'absolute', inset: 0, borderRadius: RADIUS.tile },
   silent: { borderWidth: 1, borderStyle: 'dashed' },
   outline: { borderWidth: 2 },

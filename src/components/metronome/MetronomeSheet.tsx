@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetronomeTransport } from '../../hooks/useMetronomeTransport';
+import { useTransportButton } from '../../hooks/useTransportButton';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsMetronomePlaying } from '../../state/slices/playbackSlice';
 import type { MetronomeSheetName } from '../../types/navigation';
@@ -17,7 +17,7 @@ interface MetronomeSheetProps {
 export function MetronomeSheet({ name, children }: MetronomeSheetProps): ReactElement {
   const { t } = useTranslation();
   const isPlaying = useAppSelector(selectIsMetronomePlaying);
-  const transportProps = useMetronomeTransport();
+  const transportProps = useTransportButton({ kind: 'metronome' });
 
   return (
     <Sheet

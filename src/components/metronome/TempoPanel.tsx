@@ -6,20 +6,20 @@ import { selectDisplayBpm } from '../../state/slices/playbackSlice';
 import { TempoDial } from './TempoDial';
 import { TempoStepButtons } from './TempoStepButtons';
 
-const MIN_DIAL_SIZE = 150;
 const MAX_DIAL_SIZE = 520;
 const MIN_WIDTH_FOR_LARGE_BUTTONS = 520;
 
 interface TempoPanelProps {
   width: number;
+  minHeight: number;
 }
 
 /** The dial between its step buttons. It takes whatever height the screen has left. */
-export function TempoPanel({ width }: TempoPanelProps): ReactElement {
+export function TempoPanel({ width, minHeight }: TempoPanelProps): ReactElement {
   const store = useAppStore();
-  const [height, setHeight] = useState(MIN_DIAL_SIZE);
+  const [height, setHeight] = useState(minHeight);
   const buttonSize = width >= MIN_WIDTH_FOR_LARGE_BUTTONS ? 72 : 56;
-  const dialSize = Math.min(width - 2 * buttonSize - 4, height, MAX_DIAL_SIZE);
+  const dialSize = Math.min(width - 2 * buttonSize - 4, Math.max(height, minHeight), MAX_DIAL_SIZE);
 
   function stepTempo(deltaBpm: number): void {
     store.dispatch(setBpm(selectDisplayBpm(store.getState()) + deltaBpm));
@@ -27,8 +27,8 @@ export function TempoPanel({ width }: TempoPanelProps): ReactElement {
 
   return (
     <View
-      style={styles.panel}
-      onLayout={({ nativeEvent }) => setHeight(Math.max(MIN_DIAL_SIZE, nativeEvent.layout.height))}
+      style={[styles.panel, { minHeight }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {/* Positioned absolutely, so that the dial's size does not feed back into the measured height. */}
       <View style={styles.row}>
@@ -41,7 +41,7 @@ export function TempoPanel({ width }: TempoPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, minHeight: MIN_DIAL_SIZE },
+  panel: { flexGrow: 1 },
   row: {
     position: 'absolute',
     inset: 0,

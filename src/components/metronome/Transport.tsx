@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useMetronomeTransport } from '../../hooks/useMetronomeTransport';
+import { useTransportButton } from '../../hooks/useTransportButton';
 import { Button } from '../common/Button';
 import { TapTempoButton } from './TapTempoButton';
 
@@ -13,7 +13,11 @@ export function Transport({ style }: TransportProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       <TapTempoButton />
-      <Button size="large" style={styles.startButton} {...useMetronomeTransport()} />
+      <Button
+        size="large"
+        style={styles.startButton}
+        {...useTransportButton({ kind: 'metronome' })}
+      />
     </View>
   );
 }

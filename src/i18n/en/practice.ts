@@ -1,1 +1,22 @@
-export const practice = {};
+export const practice = {
+  title: 'Pad practice',
+  filterLabel: 'Filter',
+  filters: { all: 'All {{total}}', rudiments: 'Rudiments {{total}}', favorites: 'Favourites' },
+  rudiments: 'Rudiments',
+  applied: 'Applied exercises',
+  exerciseCount_one: '{{count}} exercise',
+  exerciseCount_other: '{{count}} exercises',
+  noFavorites: 'No favourites yet',
+  noFavoritesHint: 'Tap the star on a card to collect your daily routine here.',
+  showAll: 'Show all exercises',
+  suggested: 'Suggested',
+  suggestedLabel: 'Suggested tempo {{bpm}} BPM',
+  personalBest: 'Best {{bpm}}',
+  countIn: 'Count-in',
+  favorite: 'Favourite',
+  play: 'Play',
+  stop: 'Stop',
+  click: 'Click',
+  swapHands: 'Swap hands',
+  logSession: 'Log session',
+};

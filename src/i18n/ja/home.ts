@@ -22,7 +22,7 @@ export const home: Translation<'home'> = {
   sheets: { Meter: '拍子と音符', Training: 'トレーニング', Poly: 'ポリ', Sound: '音と振動' },
   sheetButtons: { Meter: '拍子と音符', Training: 'トレーニング', Poly: 'ポリ', Sound: '音と振動' },
   badges: {
-    drop: '{{playBars}}鳴らし{{muteBars}}抜き',
+    drop: 'クリック抜き {{playBars}}+{{muteBars}}',
     dropMutesIn: '抜きまで{{count}}小節',
     dropReturnsIn: '戻るまで{{count}}小節',
     build: '{{startBpm}} → {{targetBpm}}',

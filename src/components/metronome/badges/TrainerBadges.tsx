@@ -97,12 +97,12 @@ export function TrainerBadges(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'center',
     columnGap: 6,
+    marginBottom: 2,
     minHeight: MIN_TARGET_SIZE,
   },
 });

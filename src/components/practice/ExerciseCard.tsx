@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useExerciseTick } from '../../hooks/useExerciseTick';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { CardLayout } from '../../hooks/usePracticeLayout';
+import { useAppSelector } from '../../state/hooks';
+import { selectIsExercisePlaying } from '../../state/slices/playbackSlice';
+import { selectExerciseOptions } from '../../state/slices/practiceSlice';
+import type { Exercise } from '../../types/exercise';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Score } from '../notation/Score';
+import { ExerciseControls } from './ExerciseControls';
+import { ExerciseHeader } from './ExerciseHeader';
+
+interface ExerciseCardProps {
+  exercise: Exercise;
+  layout: CardLayout;
+}
+
+export const ExerciseCard = memo(function ExerciseCard({
+  exercise,
+  layout: { scoreWidth, beatsPerSystem, isCompact },
+}: ExerciseCardProps): ReactElement {
+  const language = useLanguage();
+  const isPlaying = useAppSelector((state) => selectIsExercisePlaying(state, exercise.id));
+  const isSwapped = useAppSelector((state) => selectExerciseOptions(state, exercise).isSwapped);
+  const cursorTick = useExerciseTick(exercise.id);
+  const explanation = <AppText color="textMuted">{exercise.explanation[language]}</AppText>;
+
+  return (
+    <Card role="group" aria-label={exercise.title[language]} style={styles.card}>
+      <ExerciseHeader exercise={exercise} />
+      {!isCompact && explanation}
+      <View style={styles.score}>
+        <Score
+          exercise={exercise}
+          isSwapped={isSwapped}
+          width={scoreWidth}
+          beatsPerSystem={beatsPerSystem}
+          cursorTick={isPlaying ? cursorTick : undefined}
+        />
+      </View>
+      <ExerciseControls exercise={exercise} />
+      {isCompact && explanation}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: 14 },
+  score: { alignItems: 'center', marginVertical: SPACING.xs },
+});
