@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -27,8 +26,6 @@ export function RecoveryView({ errorText, onRestart }: RecoveryViewProps): React
   useEffect(() => {
     // No Stop button is left on screen.
     dispatch(stopPlayback());
-    // After an error in the first render, nothing else would hide the splash screen.
-    SplashScreen.hide();
   }, [dispatch]);
 
   // The last setup is restored at launch, so one that causes the error would cause it every time.
