@@ -38,13 +38,17 @@ export function usePresetActions(): PresetActions {
     },
     overwritePreset(preset) {
       const state = selectMetronome(store.getState());
+      const previousOpenId = presets.selectOpenPreset(store.getState())?.id ?? null;
       const updatedAt = new Date().toISOString();
       store.dispatch(presets.overwritePreset({ id: preset.id, state, updatedAt }));
       showSavedToast({
         message: t('presets.overwritten', { name: preset.name }),
         action: {
           label: t('common.undo'),
-          onPress: () => store.dispatch(presets.overwritePreset(preset)),
+          onPress() {
+            store.dispatch(presets.overwritePreset(preset));
+            store.dispatch(presets.restoreOpenPresetId(previousOpenId));
+          },
         },
       });
     },

@@ -6,10 +6,12 @@ import { SectionHeader } from '../components/common/SectionHeader';
 import { Sheet } from '../components/common/Sheet';
 import { SHEET_PADDING } from '../components/common/SheetScrollView';
 import { CurrentSetupCard } from '../components/presets/CurrentSetupCard';
+import { PresetNameDialog } from '../components/presets/PresetNameDialog';
 import { PresetRow } from '../components/presets/PresetRow';
 import { StorageErrorCard } from '../components/storage/StorageErrorCard';
 import { SPACING } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { usePresetActions } from '../hooks/usePresetActions';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { applyPreset } from '../state/slices/metronomeSlice';
 import { selectPresets } from '../state/slices/presetsSlice';
@@ -23,6 +25,8 @@ export function PresetsScreen(): ReactElement {
   const presets = useAppSelector(selectPresets);
   const { readFailure } = useAppSelector((state) => selectStorageStatus(state, 'presets'));
   const [expandedId, setExpandedId] = useState<string | null>(null);
+  const [presetToRename, setPresetToRename] = useState<Preset | null>(null);
+  const { renamePreset } = usePresetActions();
 
   const openPreset = useCallback(
     (preset: Preset) => {
@@ -41,7 +45,9 @@ export function PresetsScreen(): ReactElement {
         extraData={expandedId}
         initialNumToRender={7}
         windowSize={5}
-        // Otherwise the list takes the first tap on a name dialog's button to close the keyboard.
+        // Android dismisses the header's name dialog if the keyboard pushes the header out of view.
+        removeClippedSubviews={false}
+        // Otherwise the list takes the first tap on that dialog's buttons to close the keyboard.
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         renderItem={({ item: preset }) => (
@@ -50,6 +56,7 @@ export function PresetsScreen(): ReactElement {
               preset={preset}
               isExpanded={preset.id === expandedId}
               onOpen={openPreset}
+              onRename={setPresetToRename}
               onExpandedIdChange={setExpandedId}
             />
           </View>
@@ -76,6 +83,14 @@ export function PresetsScreen(): ReactElement {
           )
         }
       />
+      {presetToRename && (
+        <PresetNameDialog
+          title={t('presets.renameTitle')}
+          initialName={presetToRename.name}
+          onSubmit={(name) => renamePreset(presetToRename, name)}
+          onClose={() => setPresetToRename(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -3,7 +3,13 @@ import { getLocales, type Locale } from 'expo-localization';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { READ_FAULTS } from '../fixtures/readFaults';
-import { FAVORITES_KEY, FORMAT_1_VALUES, JANUARY_LOG_KEY, PRESETS_KEY, SETTINGS_KEY } from '../fixtures/userData';
+import {
+  FAVORITES_KEY,
+  FORMAT_1_VALUES,
+  JANUARY_LOG_KEY,
+  PRESETS_KEY,
+  SETTINGS_KEY,
+} from '../fixtures/userData';
 import { renderApp } from '../support/renderApp';
 
 function setDeviceLanguage(languageCode: string | null) {
@@ -39,15 +45,18 @@ test('prefers the stored language to the device language', async () => {
   expect(screen.getByRole('tab', { name: '設定' })).toBeOnTheScreen();
 });
 
-test.each(['inactive', 'background'] as const)('saves a pending edit when the app state becomes %s', async (appState) => {
-  const { user, services } = await renderApp();
-  await user.press(screen.getByRole('button', { name: '5 BPM faster' }));
-  expect(services.storage.values.size).toBe(0);
+test.each(['inactive', 'background'] as const)(
+  'saves a pending edit when the app state becomes %s',
+  async (appState) => {
+    const { user, services } = await renderApp();
+    await user.press(screen.getByRole('button', { name: '5 BPM faster' }));
+    expect(services.storage.values.size).toBe(0);
 
-  await emitAppState(appState);
+    await emitAppState(appState);
 
-  expect(services.storage.values.get(SETTINGS_KEY)).toContain('"bpm":125');
-});
+    expect(services.storage.values.get(SETTINGS_KEY)).toContain('"bpm":125');
+  },
+);
 
 describe.each([
   [SETTINGS_KEY, 'Could not load your settings. Nothing has been overwritten.'],

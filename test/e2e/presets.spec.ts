@@ -12,7 +12,10 @@ function getPresetRow(page: Page, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${name},`) });
 }
 
-test('acceptance check 9: a preset survives a kill right after Save, and can be deleted', async ({ page, context }) => {
+test('acceptance check 9: a preset survives a kill right after Save, and can be deleted', async ({
+  page,
+  context,
+}) => {
   await openApp(page);
   await openPresetsSheet(page);
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
@@ -20,7 +23,9 @@ test('acceptance check 9: a preset survives a kill right after Save, and can be 
   await page.getByRole('button', { name: 'Save as new preset' }).click();
   await page.getByLabel('Preset name').fill('Warmup');
   // A killed app gets no background event to flush on.
-  await page.evaluate(() => addEventListener('visibilitychange', (event) => event.stopPropagation(), { capture: true }));
+  await page.evaluate(() =>
+    addEventListener('visibilitychange', (event) => event.stopPropagation(), { capture: true }),
+  );
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.close();
 
@@ -49,7 +54,10 @@ test.describe('swiping a preset to the left', () => {
     const session = await page.context().newCDPSession(page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
     for (let travel = 5; travel <= distancePoints; travel += 5) {
-      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x - travel, y }] });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x: x - travel, y }],
+      });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }

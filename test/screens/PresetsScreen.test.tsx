@@ -47,7 +47,9 @@ describe('saving', () => {
 
     await savePreset('あ'.repeat(41));
 
-    expect(screen.getByText('A name can have at most 40 characters. This one has 41.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A name can have at most 40 characters. This one has 41.'),
+    ).toBeOnTheScreen();
   });
 
   test('reports a rejected write instead of confirming it', async () => {

@@ -59,7 +59,9 @@ describe('Reset all data', () => {
   test('names what would be lost', async () => {
     await openConfirmation();
 
-    expect(screen.getByLabelText('Reset all data?')).toHaveTextContent(/your settings.*Presets1Favourites1Log entries2/);
+    expect(screen.getByLabelText('Reset all data?')).toHaveTextContent(
+      /your settings.*Presets1Favourites1Log entries2/,
+    );
   });
 
   test('warns that unreadable data would be lost too', async () => {

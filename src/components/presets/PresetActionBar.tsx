@@ -1,29 +1,30 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { usePresetActions } from '../../hooks/usePresetActions';
 import type { Preset } from '../../types/userData';
 import { Button } from '../common/Button';
-import { PresetNameDialog } from './PresetNameDialog';
 
 interface PresetActionBarProps {
   preset: Preset;
+  onRename: (preset: Preset) => void;
 }
 
-export function PresetActionBar({ preset }: PresetActionBarProps): ReactElement {
+export function PresetActionBar({ preset, onRename }: PresetActionBarProps): ReactElement {
   const { t } = useTranslation();
-  const { renamePreset, overwritePreset, deletePreset } = usePresetActions();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { overwritePreset, deletePreset } = usePresetActions();
+  const { isLargeText } = useLayout();
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !isLargeText && styles.row]}>
       <Button
         label={t('presets.rename')}
         icon="pencil"
         variant="secondary"
         size="small"
-        onPress={() => setIsRenaming(true)}
+        onPress={() => onRename(preset)}
         style={styles.button}
       />
       <Button
@@ -43,25 +44,12 @@ export function PresetActionBar({ preset }: PresetActionBarProps): ReactElement 
         onPress={() => deletePreset(preset)}
         style={styles.button}
       />
-      {isRenaming && (
-        <PresetNameDialog
-          title={t('presets.renameTitle')}
-          initialName={preset.name}
-          onSubmit={(name) => renamePreset(preset, name)}
-          onClose={() => setIsRenaming(false)}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.md,
-  },
+  bar: { gap: 6, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   button: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -20,6 +20,7 @@ interface PresetRowProps {
   /** Whether the row shows Rename, Overwrite and Delete. */
   isExpanded: boolean;
   onOpen: (preset: Preset) => void;
+  onRename: (preset: Preset) => void;
   onExpandedIdChange: (presetId: string | null) => void;
 }
 
@@ -32,10 +33,12 @@ export const PresetRow = memo(function PresetRow({
   preset,
   isExpanded,
   onOpen,
+  onRename,
   onExpandedIdChange,
 }: PresetRowProps): ReactElement {
   const { t } = useTranslation();
   const { deletePreset } = usePresetActions();
+  const [isSliding, setIsSliding] = useState(false);
   const status = useAppSelector((state) => selectPresetStatus(state, preset.id));
   const statusLabel = status && t(`presets.${status}`);
   const accessibleLabel = [
@@ -43,18 +46,19 @@ export const PresetRow = memo(function PresetRow({
     statusLabel,
     describeTempo(preset.state, t),
     describeMeter(preset.state, t),
-    ...describeTrainers(preset.state, t),
+    ...describeTrainers(preset.state, t).map(({ label }) => label),
   ]
     .filter(Boolean)
     .join(', ');
 
   return (
-    <SwipeToDelete onDelete={() => deletePreset(preset)}>
+    <SwipeToDelete onDelete={() => deletePreset(preset)} onSlidingChange={setIsSliding}>
       <Card style={styles.card}>
         <View style={styles.row}>
           <AppPressable
             aria-label={accessibleLabel}
             accessibilityHint={t('presets.openHint')}
+            disabled={isSliding}
             onPress={() => onOpen(preset)}
             style={styles.summary}
           >
@@ -69,7 +73,7 @@ export const PresetRow = memo(function PresetRow({
             style={styles.expandButton}
           />
         </View>
-        {isExpanded && <PresetActionBar preset={preset} />}
+        {isExpanded && <PresetActionBar preset={preset} onRename={onRename} />}
       </Card>
     </SwipeToDelete>
   );

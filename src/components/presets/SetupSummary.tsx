@@ -6,6 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../hooks/useLayout';
 import type { MetronomeState } from '../../types/metronome';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { PrimaryGradient } from '../common/PrimaryGradient';
 import { describeMeter, describeTrainers } from './describeSetup';
 
@@ -22,7 +23,7 @@ export function SetupSummary({ title, state, statusLabel }: SetupSummaryProps): 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
-  const trainerLabels = describeTrainers(state, t);
+  const trainers = describeTrainers(state, t);
   const isOpen = statusLabel !== undefined;
   const tempoColor = isOpen ? 'onPrimary' : 'primary';
 
@@ -53,11 +54,12 @@ export function SetupSummary({ title, state, statusLabel }: SetupSummaryProps): 
           )}
           {describeMeter(state, t)}
         </AppText>
-        {trainerLabels.length > 0 && (
+        {trainers.length > 0 && (
           <View style={styles.badges}>
-            {trainerLabels.map((label) => (
+            {trainers.map(({ icon, label }) => (
               <View key={label} style={[styles.badge, { backgroundColor: colors.surfaceInset }]}>
-                <AppText variant="captionBold" color="textMuted">
+                <Icon name={icon} size={12} color="textMuted" />
+                <AppText variant="captionBold" color="textMuted" style={styles.badgeLabel}>
                   {label}
                 </AppText>
               </View>
@@ -90,5 +92,14 @@ const styles = StyleSheet.create({
   tempoUnit: { marginTop: -SPACING.xs },
   text: { flexShrink: 1, flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: 6 },
-  badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: 8 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: 8,
+  },
+  badgeLabel: { flexShrink: 1 },
 });

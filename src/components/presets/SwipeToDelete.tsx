@@ -11,11 +11,17 @@ const DELETE_THRESHOLD_POINTS = 120;
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
+  /** Lets the card ignore presses from the start of a swipe until it is back at rest. */
+  onSlidingChange?: (isSliding: boolean) => void;
   children: ReactNode;
 }
 
 /** A leftward swipe past the threshold slides the card out, then calls `onDelete`. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  onDelete,
+  onSlidingChange,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -24,6 +30,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       rightThreshold={DELETE_THRESHOLD_POINTS}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => onSlidingChange?.(true)}
+      onSwipeableClose={() => onSlidingChange?.(false)}
       onSwipeableOpen={onDelete}
       renderRightActions={() => (
         <View aria-hidden style={[styles.backdrop, { backgroundColor: colors.error }]}>

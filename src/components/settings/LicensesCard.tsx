@@ -50,7 +50,7 @@ export function LicensesCard(): ReactElement {
               <AppText variant="label" style={styles.name}>
                 {name}
               </AppText>
-              <AppText variant="captionBold" color="primary">
+              <AppText variant="captionBold" color="textMuted">
                 {t(`settings.about.usages.${usage}`)}
               </AppText>
             </View>

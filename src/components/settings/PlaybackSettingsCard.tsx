@@ -27,7 +27,7 @@ export function PlaybackSettingsCard(): ReactElement {
   return (
     <Card>
       <ListRow
-        tile="timer"
+        tile="hourglass"
         title={t('settings.countIn')}
         description={
           countInBars === 0

@@ -15,10 +15,10 @@ export const settings = {
   counts: { presets: 'Presets', favorites: 'Favourites', log: 'Log entries' },
   reset: {
     label: 'Reset all data',
-    description: 'Start again from a fresh install',
+    description: 'Return the app to its first-launch state',
     title: 'Reset all data?',
     message:
-      'These are deleted from this device, along with your settings and the current metronome setup. This cannot be undone.',
+      'This deletes your settings, the current metronome setup and everything counted below. It cannot be undone.',
     unreadableWarning: 'Data that could not be loaded is not counted here, and is deleted too.',
     confirm: 'Delete all',
     done: 'All data has been reset',

@@ -9,7 +9,7 @@ export const settings: Translation<'settings'> = {
   countInOff: 'なし',
   countInBars: '{{count}}小節',
   countInOffDescription: 'カウントなしで、すぐに始める',
-  countInDescription: 'スティック音で{{count}}小節数えてから始める',
+  countInDescription: 'スティック音で{{count}}小節数える',
   keepAwake: '再生中は画面を消さない',
   keepAwakeDescription: '自動ロックを止める',
   counts: { presets: 'プリセット', favorites: 'お気に入り', log: '練習記録' },

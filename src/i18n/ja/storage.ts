@@ -26,7 +26,7 @@ export const storage: Translation<'storage'> = {
   discardFailed: '破棄できませんでした。端末を再起動して、もう一度お試しください。',
   recovery: {
     title: '問題が発生しました',
-    description: '画面を表示できませんでした。保存済みのプリセットと練習記録に影響はありません。',
+    description: '画面を表示できませんでした。\n保存済みのデータに影響はありません。',
     restart: 'もう一度開く',
     restartWithDefaults: '120 BPM・4/4に戻して開く',
     details: 'エラーの詳細',

@@ -43,7 +43,9 @@ test('reports a failed Retry', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Retry' }));
 
-  expect(screen.getByRole('alert')).toHaveTextContent('That did not work. Nothing has been deleted.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That did not work. Nothing has been deleted.',
+  );
 });
 
 test('keeps the key when Discard is cancelled', async () => {

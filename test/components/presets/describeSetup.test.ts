@@ -1,0 +1,31 @@
+import { describeMeter, describeTrainers } from '../../../src/components/presets/describeSetup';
+import { i18n } from '../../../src/i18n';
+import { createMetronomeState, type MetronomeOverrides } from '../../support/createMetronomeState';
+
+const t = i18n.getFixedT('en');
+
+test.each<[MetronomeOverrides, string]>([
+  [{}, '4/4'],
+  [{ subdivision: 'eighth' }, '4/4 · 8th notes'],
+  [{ num: 7, den: 8, subdivision: 'eighth' }, '7/8 · 2+2+3 · 16th notes'],
+  [{ den: 1, subdivision: 'eighth' }, '4/1 · Half notes'],
+  [{ den: 16, subdivision: 'sixteenth' }, '4/16 · 64th notes'],
+  [{ subdivision: 'quintuplet' }, '4/4 · Quintuplets'],
+  [{ subdivision: 'nested', tupletNest: { outer: 3, inner: 5 } }, '4/4 · 3×5 tuplets'],
+])('describes the meter of %j as %s', (overrides, expected) => {
+  expect(describeMeter(createMetronomeState(overrides), t)).toBe(expected);
+});
+
+test.each<[MetronomeOverrides, string[]]>([
+  [{}, []],
+  [{ drop: { on: true }, build: { on: true } }, ['Play 2, rest 1', '120 → 160']],
+  [{ accentPattern: [true, false, false, true] }, ['Accents']],
+  [{ feel: 'swing' }, ['Swing 60%']],
+  [{ feel: 'swing', subdivision: 'triplet' }, []],
+  [{ poly: { mode: 'rhythm' } }, ['Poly 4:3']],
+  [{ poly: { mode: 'meter' }, modulation: { on: true } }, ['4/4 + 3/4', 'Modulation']],
+])('describes the trainers of %j as %j', (overrides, expected) => {
+  const trainers = describeTrainers(createMetronomeState(overrides), t);
+
+  expect(trainers.map(({ label }) => label)).toEqual(expected);
+});
