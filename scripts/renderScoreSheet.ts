@@ -16,7 +16,7 @@ const FONT_PATH =
   'node_modules/@expo-google-fonts/barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf';
 /** The screen and card margins beside a score, in points. */
 const SCORE_MARGIN = 48;
-const SHEET_SIZE = { width: 1200, height: 900 };
+const SHEET_SIZE = { width: 1680, height: 1320 };
 const CAPTION_HEIGHT = 40;
 
 const optionsSchema = z.object({

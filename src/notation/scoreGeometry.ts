@@ -13,6 +13,8 @@ export interface ScoreGeometry {
   /** The x of a system's first tick, and of the tick after its last. */
   startX: number;
   endX: number;
+  /** The room for a barline inside a system. It takes no time, so the cursor skips it. */
+  barlineGap: number;
 }
 
 /** Fits eight sticking letters, or four 16th notes with flams. */
@@ -21,6 +23,7 @@ const MIN_BEAT_WIDTH = 131;
 const LEFT_MARGIN = 73;
 /** Fits the repeat sign after a final 32nd note. */
 const RIGHT_MARGIN = 13;
+const INNER_BARLINE_GAP = 14;
 /** A wider score gains space between its notes instead of larger notes. */
 const MAX_SCALE = 1;
 
@@ -35,9 +38,10 @@ export function getScoreGeometry(
   widthPoints: number,
   beatsPerSystem: BeatsPerSystem,
 ): ScoreGeometry {
-  const minWidth = LEFT_MARGIN + beatsPerSystem * MIN_BEAT_WIDTH + RIGHT_MARGIN;
-  const width = Math.max(minWidth, widthPoints / MAX_SCALE);
   const systemCount = PHRASE_BEAT_COUNT / beatsPerSystem;
+  const barlineGap = systemCount === 1 ? INNER_BARLINE_GAP : 0;
+  const minWidth = LEFT_MARGIN + beatsPerSystem * MIN_BEAT_WIDTH + barlineGap + RIGHT_MARGIN;
+  const width = Math.max(minWidth, widthPoints / MAX_SCALE);
   return {
     scale: widthPoints / width,
     width,
@@ -46,6 +50,7 @@ export function getScoreGeometry(
     ticksPerSystem: beatsPerSystem * TICKS_PER_QUARTER,
     startX: LEFT_MARGIN,
     endX: width - RIGHT_MARGIN,
+    barlineGap,
   };
 }
 
@@ -58,9 +63,10 @@ export function getScoreHeight(width: number, beatsPerSystem: BeatsPerSystem): n
 /** Returns the point on the staff line at `tick`, which is in [0, PHRASE_TICKS). */
 export function getTickPoint(geometry: ScoreGeometry, tick: number): { x: number; y: number } {
   'worklet';
-  const { ticksPerSystem, startX, endX } = geometry;
+  const { ticksPerSystem, startX, endX, barlineGap } = geometry;
+  const fraction = (tick % ticksPerSystem) / ticksPerSystem;
   return {
-    x: startX + ((tick % ticksPerSystem) / ticksPerSystem) * (endX - startX),
+    x: startX + fraction * (endX - startX - barlineGap) + (fraction < 0.5 ? 0 : barlineGap),
     y: SYSTEM_ASCENT + Math.floor(tick / ticksPerSystem) * SYSTEM_PITCH,
   };
 }

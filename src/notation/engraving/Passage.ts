@@ -1,5 +1,5 @@
 export interface PassageNote {
-  /** The time of the note as a fraction of the passage, in [0, 1). */
+  /** A fraction of the passage's width, in [0, 1). */
   position: number;
   /** Notes of this value in a whole note: 4 is a quarter note. */
   value: number;

@@ -1,11 +1,10 @@
 import { PHRASE_TICKS } from '../../constants/phrase';
 import type { Exercise } from '../../types/exercise';
 import type { Meter } from '../../types/metronome';
-import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape } from '../drawing/Shape';
 import { drawGlyph, drawPolyline } from '../drawing/primitives';
 import { getLeftExtent } from '../engraving/engraveGraceNotes';
-import { NOTEHEAD_WIDTH, STEM_WIDTH, THIN_LINE_WIDTH } from '../engraving/metrics';
+import { STEM_WIDTH, THIN_LINE_WIDTH } from '../engraving/metrics';
 import { getTickPoint, type ScoreGeometry } from '../scoreGeometry';
 
 const CLEF_X = 4;
@@ -16,7 +15,7 @@ const TIME_SIGNATURE_SCALE = 0.9;
 const TIME_SIGNATURE_OFFSET_Y = 10;
 const BARLINE_HALF_HEIGHT = 16;
 const THICK_BARLINE_WIDTH = 4;
-const MAX_BARLINE_GAP = 10;
+const BARLINE_CLEARANCE = 9;
 const SECOND_BAR_TICK = PHRASE_TICKS / 2;
 
 function drawBarline(x: number, staffY: number, lineWidth = STEM_WIDTH): PathShape[] {
@@ -52,16 +51,9 @@ function drawTimeSignature({ num, den }: Meter, staffY: number): PathShape[] {
   ];
 }
 
-/** Proportional spacing reserves no room for a barline, so it goes in the gap before the downbeat. */
-function getInnerBarlineX({ notes, events }: Exercise, geometry: ScoreGeometry): number {
-  const previousNote = getItemAt(
-    notes.filter(({ tick }) => tick < SECOND_BAR_TICK),
-    -1,
-  );
+function getInnerBarlineX({ events }: Exercise, geometry: ScoreGeometry): number {
   const graceCount = events.find(({ tick }) => tick === SECOND_BAR_TICK)?.graceCount ?? 0;
-  const gapLeft = getTickPoint(geometry, previousNote.tick).x + NOTEHEAD_WIDTH / 2;
-  const gapRight = getTickPoint(geometry, SECOND_BAR_TICK).x - getLeftExtent(graceCount);
-  return Math.max((gapLeft + gapRight) / 2, gapRight - MAX_BARLINE_GAP);
+  return getTickPoint(geometry, SECOND_BAR_TICK).x - getLeftExtent(graceCount) - BARLINE_CLEARANCE;
 }
 
 /** Engraves the staff line, clef, time signature and barlines of the system at `startTick`. */

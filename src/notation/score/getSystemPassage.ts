@@ -1,15 +1,17 @@
 import { TICKS_PER_QUARTER } from '../../constants/phrase';
 import type { Exercise } from '../../types/exercise';
 import type { Passage } from '../engraving/Passage';
+import { getTickPoint, type ScoreGeometry } from '../scoreGeometry';
 
-/** Returns the written notes of `exercise` in [startTick, startTick + durationTicks). */
+/** Returns the written notes of the system at `startTick`. */
 export function getSystemPassage(
   exercise: Exercise,
+  geometry: ScoreGeometry,
   startTick: number,
-  durationTicks: number,
 ): Passage {
+  const { ticksPerSystem, startX, endX } = geometry;
   const isInSystem = (tick: number): boolean =>
-    tick >= startTick && tick < startTick + durationTicks;
+    tick >= startTick && tick < startTick + ticksPerSystem;
   const notes = exercise.notes.filter(({ tick }) => isInSystem(tick));
   const countNotesBefore = (endTick: number): number =>
     notes.filter(({ tick }) => tick < endTick).length;
@@ -19,7 +21,7 @@ export function getSystemPassage(
     notes: notes.map(({ tick, value, isRest, isDotted, slashCount }) => {
       const event = eventsByTick.get(tick);
       return {
-        position: (tick - startTick) / durationTicks,
+        position: (getTickPoint(geometry, tick).x - startX) / (endX - startX),
         value,
         beamIndex: Math.floor(tick / TICKS_PER_QUARTER),
         isRest,

@@ -16,7 +16,7 @@ function engraveSystem(exercise: Exercise, geometry: ScoreGeometry, systemIndex:
   const { ticksPerSystem, startX, endX } = geometry;
   const startTick = systemIndex * ticksPerSystem;
   const staffY = getTickPoint(geometry, startTick).y;
-  const passage = getSystemPassage(exercise, startTick, ticksPerSystem);
+  const passage = getSystemPassage(exercise, geometry, startTick);
   return [
     ...engraveStaff(exercise, geometry, startTick),
     ...engravePassage(passage, { startX, endX, staffY, stemLength: STEM_LENGTH }),
