@@ -8,7 +8,16 @@ import { getSegmentOffsetSeconds } from '../../src/services/audio/stream/segment
 
 const INT16_FULL_SCALE = 32_768;
 /** A start time that the audio thread has already passed would shift the first segment only. */
-const START_DELAY_SECONDS = 0.03;
+const START_DELAY_SECONDS = 0.05;
+
+function createAudioBuffer(audioContext: AudioContext, pcm: Int16Array): AudioBuffer {
+  const buffer = audioContext.createBuffer(1, pcm.length, FRAMES_PER_SECOND);
+  const channel = buffer.getChannelData(0);
+  for (let frame = 0; frame < pcm.length; frame++) {
+    channel[frame] = (pcm[frame] ?? 0) / INT16_FULL_SCALE;
+  }
+  return buffer;
+}
 
 /** Schedules each segment as an AudioBuffer at the exact end of the previous one. */
 export function createWebAudioSegmentPlayer(
@@ -16,6 +25,8 @@ export function createWebAudioSegmentPlayer(
   firstSegment: Int16Array,
   onStatus: () => void,
 ): SegmentPlayer {
+  // Converting it in `play` would use up the start delay.
+  const firstBuffer = createAudioBuffer(audioContext, firstSegment);
   const sources = new Map<number, AudioBufferSourceNode>();
   let pendingSegment = new Int16Array(0);
   let pendingFrameCount = 0;
@@ -23,12 +34,7 @@ export function createWebAudioSegmentPlayer(
   let startSeconds = Infinity;
   let statusTimerId: ReturnType<typeof setInterval> | undefined;
 
-  function scheduleSegment(segmentIndex: number, pcm: Int16Array): void {
-    const buffer = audioContext.createBuffer(1, pcm.length, FRAMES_PER_SECOND);
-    const channel = buffer.getChannelData(0);
-    for (let frame = 0; frame < pcm.length; frame++) {
-      channel[frame] = (pcm[frame] ?? 0) / INT16_FULL_SCALE;
-    }
+  function scheduleSegment(segmentIndex: number, buffer: AudioBuffer): void {
     const source = new AudioBufferSourceNode(audioContext, { buffer });
     source.connect(audioContext.destination);
     source.start(startSeconds + getSegmentOffsetSeconds(segmentIndex));
@@ -50,7 +56,8 @@ export function createWebAudioSegmentPlayer(
       pendingSegment.set(pcm, pendingFrameCount);
       pendingFrameCount += pcm.length;
     },
-    queueSegment: (segmentIndex) => scheduleSegment(segmentIndex, pendingSegment),
+    queueSegment: (segmentIndex) =>
+      scheduleSegment(segmentIndex, createAudioBuffer(audioContext, pendingSegment)),
     deleteSegment(segmentIndex) {
       sources.delete(segmentIndex);
     },
@@ -59,7 +66,7 @@ export function createWebAudioSegmentPlayer(
       // Web Audio would interpolate a buffer that starts between two frames.
       const startFrame = convertSecondsToFrames(audioContext.currentTime + START_DELAY_SECONDS);
       startSeconds = convertFramesToSeconds(startFrame);
-      scheduleSegment(0, firstSegment);
+      scheduleSegment(0, firstBuffer);
       statusTimerId = setInterval(onStatus, STATUS_INTERVAL_MS);
     },
     pause: stopSources,
