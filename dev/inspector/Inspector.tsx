@@ -9,7 +9,7 @@ import { useInspectorShortcut } from './useInspectorShortcut';
 interface InspectorProps {
   services: InspectorServices;
   /** The app, with the same `services`. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Adds a hidden panel that operates the fake native extensions. */

@@ -9,7 +9,10 @@ import { startPlayback, stopPlayback } from '../slices/playbackSlice';
 import { selectPresets } from '../slices/presetsSlice';
 import type { AppStore } from '../store';
 
-/** A link has no spoken reply, so each result that cannot be heard also appears as a toast. */
+/**
+ * Every reply is also a toast. A link has no spoken reply, and after a voice command the toast
+ * replaces the one for the assistant's own interruption.
+ */
 export function createShortcutHandlers(
   store: AppStore,
   showToast: (content: ToastContent) => void,
@@ -25,13 +28,13 @@ export function createShortcutHandlers(
       store.dispatch(startPlayback({ kind: 'metronome' }));
       const { bpm } = selectMetronome(store.getState());
       if (requestedBpm === null || isInRange(requestedBpm, BPM_RANGE)) {
-        return { isSuccess: true, message: i18n.t('shortcuts.started', { bpm }) };
+        return replyWithToast('success', i18n.t('shortcuts.started', { bpm }));
       }
       return replyWithToast('info', i18n.t('shortcuts.startedAtLimit', { bpm, ...BPM_RANGE }));
     },
     stop() {
       store.dispatch(stopPlayback());
-      return { isSuccess: true, message: i18n.t('shortcuts.stopped') };
+      return replyWithToast('success', i18n.t('shortcuts.stopped'));
     },
     openPreset(name) {
       const [preset, ...otherMatches] = findPresetsBySpokenName(

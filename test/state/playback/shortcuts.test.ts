@@ -41,6 +41,18 @@ describe('start', () => {
     expect(showToast).toHaveBeenCalledWith({ message, tone: 'info' });
   });
 
+  test("replaces the toast for the assistant's own interruption", () => {
+    const { shortcuts, audioSession, showToast } = startFlam();
+
+    audioSession.emitStop('interruption');
+    shortcuts.start(150);
+
+    expect(showToast).toHaveBeenLastCalledWith({
+      message: 'Started the metronome at 150 BPM.',
+      tone: 'success',
+    });
+  });
+
   test('replaces an exercise', () => {
     const { shortcuts, audioEngine } = startFlam();
 
