@@ -15,7 +15,6 @@ import { setCountInBars } from '../../src/state/slices/settingsSlice';
 import { createAppStore } from '../../src/state/store';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createMetronomeState } from '../support/createMetronomeState';
-import { flushUiThread } from '../support/flushUiThread';
 
 const START_METRONOME = startPlayback({ kind: 'metronome' });
 const START_FLAM = startPlayback({ kind: 'exercise', exerciseId: 'flam' });
@@ -41,7 +40,6 @@ function advanceMs(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-beforeEach(flushUiThread);
 beforeEach(() => jest.useFakeTimers());
 
 describe('useSoundingBeat', () => {

@@ -3,11 +3,8 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import { App } from '../../App';
 import { Inspector } from '../../dev/inspector/Inspector';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { flushUiThread } from '../support/flushUiThread';
 
 jest.mock('expo-dev-client', () => ({ registerDevMenuItems: jest.fn() }));
-
-beforeEach(flushUiThread);
 
 async function renderInspector() {
   jest.useFakeTimers();
