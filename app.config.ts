@@ -102,9 +102,9 @@ const config: ExpoConfig = {
     ],
     './plugins/withAppActions.ts',
     './plugins/withAsyncStorageLimit.ts',
+    './plugins/withCurrentLaunchLink.ts',
     './plugins/withJapaneseRegion.ts',
     './plugins/withReleaseManifest.ts',
-    './plugins/withoutLaunchLinkReplay.ts',
   ],
 };
 

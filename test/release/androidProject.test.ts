@@ -5,6 +5,7 @@ import { createNativeProject } from './createNativeProject';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/app/kizami/metronome/MainActivity.kt';
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 
 let project: ReturnType<typeof createNativeProject>;
@@ -103,9 +104,11 @@ test('the main activity opens kizami:// links', () => {
 });
 
 test('a restored activity clears its launch link before React Native starts', () => {
-  expect(
-    project.readFile('android/app/src/main/java/app/kizami/metronome/MainActivity.kt'),
-  ).toMatch(/intent\.data = null.*super\.onCreate/s);
+  expect(project.readFile(MAIN_ACTIVITY_PATH)).toMatch(/intent\.data = null.*super\.onCreate/s);
+});
+
+test('a link that arrives before JavaScript has loaded becomes the launch link', () => {
+  expect(project.readFile(MAIN_ACTIVITY_PATH)).toMatch(/fun onNewIntent.*setIntent\(intent\)/s);
 });
 
 test('the main activity references the App Actions', () => {

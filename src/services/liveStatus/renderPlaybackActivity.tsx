@@ -31,6 +31,8 @@ export interface PlaybackActivityProps extends LiveStatusContent {
 export function renderPlaybackActivity(props: PlaybackActivityProps): LiveActivityLayout {
   'widget';
   const { title, tempoText, meterText, playStateText, stopLabel, colors } = props;
+  const isTempoRange = tempoText.includes('→');
+  const compactTempoText = tempoText.replaceAll(' ', '');
 
   function renderText(text: string, size: number, color: string): ReactElement {
     return (
@@ -117,7 +119,7 @@ export function renderPlaybackActivity(props: PlaybackActivityProps): LiveActivi
           <Spacer />
           {stopButton}
         </HStack>
-        {renderReadout(48)}
+        {renderReadout(isTempoRange ? 32 : 48)}
       </VStack>
     ),
     // The Smart Stack on Apple Watch, and CarPlay.
@@ -127,7 +129,7 @@ export function renderPlaybackActivity(props: PlaybackActivityProps): LiveActivi
         modifiers={[padding({ all: 10 }), activityBackgroundTint(colors.surface)]}
       >
         <VStack alignment="leading" spacing={0}>
-          {renderText(tempoText, 30, colors.text)}
+          {renderText(compactTempoText, isTempoRange ? 20 : 30, colors.text)}
           {renderText(`${meterText} · ${playStateText}`, 14, colors.primary)}
         </VStack>
         <Spacer minLength={0} />
@@ -140,9 +142,8 @@ export function renderPlaybackActivity(props: PlaybackActivityProps): LiveActivi
         {renderText(meterText, 14, colors.primary)}
       </HStack>
     ),
-    compactTrailing: renderText(tempoText.replaceAll(' ', ''), 16, colors.text),
-    // The circle fits one tempo, such as "133.3", but not a range.
-    minimal: tempoText.length <= 5 ? renderText(tempoText, 14, colors.primary) : smallIcon,
+    compactTrailing: renderText(compactTempoText, 16, colors.text),
+    minimal: isTempoRange ? smallIcon : renderText(tempoText, 14, colors.primary),
     expandedLeading: iconTile,
     expandedCenter: (
       <VStack spacing={0}>
@@ -151,6 +152,10 @@ export function renderPlaybackActivity(props: PlaybackActivityProps): LiveActivi
       </VStack>
     ),
     expandedTrailing: stopButton,
-    expandedBottom: <HStack modifiers={[padding({ horizontal: 8 })]}>{renderReadout(40)}</HStack>,
+    expandedBottom: (
+      <HStack modifiers={[padding({ horizontal: 8 })]}>
+        {renderReadout(isTempoRange ? 28 : 40)}
+      </HStack>
+    ),
   };
 }
