@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { useLogFormatters } from '../../hooks/useLogFormatters';
+import type { LogEntry } from '../../types/userData';
+import { AppPressable } from '../common/AppPressable';
+import { Icon } from '../common/Icon';
+import { Quantity } from './Quantity';
+import { RowSummary } from './RowSummary';
+import { RowTag } from './RowTag';
+import { SwipeableEntry } from './SwipeableEntry';
+
+interface EntryRowProps {
+  entry: LogEntry;
+  title: string;
+  isPersonalBest?: boolean;
+  /** Indents the row below its group. */
+  isNested?: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  title,
+  isPersonalBest = false,
+  isNested = false,
+}: EntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isLargeText } = useLayout();
+  const { describeSession } = useLogFormatters();
+  const navigation = useAppNavigation();
+  const description = describeSession(entry.minutes, entry.note);
+  const bpmLabel = t('log.bpm', { bpm: entry.maxBpm });
+  const bestLabel = isPersonalBest ? t('log.progress.personalBest') : undefined;
+  const tempo = <Quantity value={entry.maxBpm} unit={t('log.bpmUnit')} variant="numeral" />;
+  const nestedStyle = [
+    styles.nested,
+    !isLargeText && styles.belowTile,
+    { borderColor: colors.outline },
+  ];
+
+  return (
+    <SwipeableEntry entry={entry}>
+      <AppPressable
+        aria-label={[title, bpmLabel, description, bestLabel].filter(Boolean).join(', ')}
+        accessibilityHint={t('log.editHint')}
+        onPress={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+        style={[styles.row, isNested && nestedStyle]}
+      >
+        <RowSummary title={title} description={description}>
+          {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
+          {isLargeText && tempo}
+        </RowSummary>
+        {!isLargeText && tempo}
+        <Icon name="chevron-forward" size={14} color="textMuted" />
+      </AppPressable>
+    </SwipeableEntry>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
+  nested: { marginLeft: SPACING.lg, borderLeftWidth: 2 },
+  // Centres the border under the group's tile, and aligns the text with the group's title.
+  belowTile: { marginLeft: 33, paddingLeft: 29 },
+});

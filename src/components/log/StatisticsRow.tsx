@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../common/AppText';
+import { Quantity } from './Quantity';
+
+interface StatisticsRowProps {
+  statistics: { label: string; value: number; unit: string }[];
+}
+
+/** Headline figures side by side, or one to a line with large text. */
+export function StatisticsRow({ statistics }: StatisticsRowProps): ReactElement {
+  const { isLargeText } = useLayout();
+
+  return (
+    <View style={!isLargeText && styles.columns}>
+      {statistics.map(({ label, value, unit }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value} ${unit}`}
+          style={isLargeText ? styles.line : styles.column}
+        >
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+          <Quantity value={value} unit={unit} variant={isLargeText ? 'numeral' : 'numeralLarge'} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  column: { flexGrow: 1, minWidth: '28%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});
