@@ -1,13 +1,15 @@
-import { createHash } from 'node:crypto';
+const MULTIPLIER = 48_271;
+const MODULUS = 2 ** 31 - 1;
 
-/** Returns a uniform number in [0, 1). */
+/** Returns a uniform number between 0 and 1. */
 export type Random = () => number;
 
-/** Returns a 32-bit linear congruential generator. The same `seed` gives the same sequence. */
+/** Returns a Lehmer generator. The same `seed` gives the same sequence. */
 export function createRandom(seed: string): Random {
-  let state = createHash('sha256').update(seed).digest().readUInt32LE();
+  let state = 1;
+  for (const character of seed) state = (state * MULTIPLIER + character.charCodeAt(0)) % MODULUS;
   return () => {
-    state = (state * 1_664_525 + 1_013_904_223) % 2 ** 32;
-    return state / 2 ** 32;
+    state = (state * MULTIPLIER) % MODULUS;
+    return state / MODULUS;
   };
 }

@@ -1,11 +1,11 @@
 import type { ClockAnchor } from '../../types/playback';
 import type { Timeline } from '../../types/timeline';
+import { extrapolateAudioSeconds } from '../../utils/clockAnchor';
 import { createEmitter } from '../../utils/createEmitter';
 import type { AudioBackend } from './AudioBackend';
 import type { AudioEngine, AudioEngineEvent } from './AudioEngine';
 import type { Runtime } from './Runtime';
 import { createSampleBank } from './createSampleBank';
-import { extrapolateAudioSeconds } from './stream/createStreamClock';
 import { createStreamSequencer } from './stream/createStreamSequencer';
 
 /** The state from one `startPlayback` to the next stop. */

@@ -1,4 +1,4 @@
-import type { MetronomeState } from '../../../src/types/metronome';
+import type { MetronomeOverrides } from '../../support/createMetronomeState';
 import {
   createSimulatedPhone,
   DEFAULT_LATENCIES,
@@ -8,12 +8,12 @@ import { type EditStatistics, measureEdits } from './support/measureEdits';
 import { createClickTimeline, createEdit } from './support/timelines';
 
 /** Returns a phone whose clock reads 3 s. Each playlist after the first loads in `editLoadMs`. */
-async function createPlayingPhone(fields: Partial<MetronomeState> = {}, editLoadMs = 50) {
+async function createPlayingPhone(overrides: MetronomeOverrides = {}, editLoadMs = 50) {
   const getLatencies = jest
     .fn(() => ({ ...DEFAULT_LATENCIES, loadMs: editLoadMs }))
     .mockReturnValueOnce(DEFAULT_LATENCIES);
   const phone = createSimulatedPhone({ getLatencies });
-  const timeline = createClickTimeline(fields);
+  const timeline = createClickTimeline(overrides);
   await phone.startPlayback(timeline);
   phone.advanceTime(3250);
   return { phone, timeline };
@@ -49,7 +49,7 @@ test('a change between two slow beats does not omit the click just before it', a
 });
 
 test('a change waits for a beat of the primary layer', async () => {
-  const poly = { mode: 'rhythm', a: 2, b: 16, meter2: { num: 3, den: 4 } } as const;
+  const poly = { mode: 'rhythm', a: 2, b: 16 } as const;
   const { phone, timeline } = await createPlayingPhone({ poly });
   const createTimeline = jest.fn(createEdit(timeline, {}));
 

@@ -46,7 +46,7 @@ test('a buzz sounds as bounces about 30 ms apart', () => {
 });
 
 test('both layers of a 4:3 polyrhythm sound', () => {
-  const poly = { mode: 'rhythm', a: 4, b: 3, meter2: { num: 3, den: 4 } } as const;
+  const poly = { mode: 'rhythm', a: 4, b: 3 } as const;
 
   const onsets = detectOnsets(renderTimeline(createClickTimeline({ bpm: 100, poly }), 0, 2.4));
 

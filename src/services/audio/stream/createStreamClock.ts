@@ -1,4 +1,5 @@
 import type { ClockAnchor } from '../../../types/playback';
+import { extrapolateAudioSeconds, MS_PER_SECOND } from '../../../utils/clockAnchor';
 import { STATUS_INTERVAL_MS } from '../AudioBackend';
 
 /** At a boundary iOS can pair one segment's index with another's position, which is 4 s or more off. */
@@ -22,10 +23,6 @@ export interface StreamClock {
   addReading: (playedSeconds: number, monotonicMs: number) => ClockAnchor | null;
   /** Returns null until the position has settled. */
   getTiming: () => StreamTiming | null;
-}
-
-export function extrapolateAudioSeconds(anchor: ClockAnchor, monotonicMs: number): number {
-  return anchor.audioSeconds + (monotonicMs - anchor.monotonicMs) / 1000;
 }
 
 /** Tracks a stream that begins at `startSeconds` of its timeline and got `play()` at `playMs`. */
@@ -57,7 +54,7 @@ export function createStreamClock(startSeconds: number, playMs: number): StreamC
       implausibleSinceMs = null;
       anchor = reading;
       if (playedSeconds >= SETTLING_SECONDS) {
-        startLatencySeconds ??= (monotonicMs - playMs) / 1000 - playedSeconds;
+        startLatencySeconds ??= (monotonicMs - playMs) / MS_PER_SECOND - playedSeconds;
       }
       return anchor;
     },

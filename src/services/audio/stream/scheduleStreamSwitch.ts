@@ -1,9 +1,10 @@
 import type { Timeline } from '../../../types/timeline';
+import { extrapolateAudioSeconds, extrapolateMonotonicMs } from '../../../utils/clockAnchor';
 import type { TimelineFactory } from '../AudioEngine';
 import type { Cancel } from '../Runtime';
 import { chooseChangeSeconds } from './chooseChangeSeconds';
 import { createStream, type Stream, type StreamContext } from './createStream';
-import { extrapolateAudioSeconds, type StreamTiming } from './createStreamClock';
+import type { StreamTiming } from './createStreamClock';
 
 const DEBOUNCE_MS = 150;
 const TIMING_POLL_MS = 50;
@@ -50,13 +51,12 @@ export function scheduleStreamSwitch(
   }
 
   function loadPendingStream(soundingTimeline: Timeline, timing: StreamTiming): void {
-    const nowMs = context.getMonotonicMs();
-    const clockSeconds = extrapolateAudioSeconds(timing.anchor, nowMs);
+    const clockSeconds = extrapolateAudioSeconds(timing.anchor, context.getMonotonicMs());
     const loadSeconds = Math.min(attemptCount * LOAD_BUDGET_STEP_SECONDS, MAX_LOAD_BUDGET_SECONDS);
     const gapSeconds = timing.startLatencySeconds + PRE_ROLL_SECONDS;
     const earliestSeconds = clockSeconds + loadSeconds + gapSeconds;
     const changeSeconds = chooseChangeSeconds(soundingTimeline, earliestSeconds, gapSeconds);
-    const switchMs = nowMs + (changeSeconds - gapSeconds - clockSeconds) * 1000;
+    const switchMs = extrapolateMonotonicMs(timing.anchor, changeSeconds - gapSeconds);
 
     const timeline = createTimeline(changeSeconds);
     const stream = createStream(timeline, changeSeconds - PRE_ROLL_SECONDS, context);

@@ -12,12 +12,16 @@ import { convertSecondsToFrames } from '../../../../src/services/audio/pcm';
 import type { MetronomeState } from '../../../../src/types/metronome';
 import type { ExerciseOptions } from '../../../../src/types/playback';
 import type { MetronomeTimeline, Timeline } from '../../../../src/types/timeline';
+import {
+  createMetronomeState,
+  type MetronomeOverrides,
+} from '../../../support/createMetronomeState';
 
 export function createClickTimeline(
-  fields: Partial<MetronomeState> = {},
+  overrides: MetronomeOverrides = {},
   countInBars = 0,
 ): MetronomeTimeline {
-  return createMetronomeTimeline({ ...DEFAULT_METRONOME_STATE, ...fields }, countInBars);
+  return createMetronomeTimeline(createMetronomeState(overrides), countInBars);
 }
 
 export function createStrokeTimeline(
