@@ -90,6 +90,12 @@ describe('feel', () => {
     ]);
   });
 
+  test('keeps the whole bar of a heavy bounce in a narrow strip', () => {
+    const state = createMetronomeState({ feel: 'bounce', swingPct: 75 });
+
+    expect(selectStripPassage(state, 190, 150).isWholeBar).toBe(true);
+  });
+
   test('writes a shuffle as a triplet quarter and 8th', () => {
     expect(getRhythmText({ num: 2, den: 4, feel: 'shuffle' })).toBe('4 8 4 8');
   });

@@ -17,7 +17,7 @@ export const NotationSvg = memo(function NotationSvg({
   const { colors } = useTheme();
 
   return (
-    <Svg width={drawing.width} height={drawing.height} viewBox={drawing.viewBox}>
+    <Svg aria-hidden width={drawing.width} height={drawing.height} viewBox={drawing.viewBox}>
       {drawing.pathLayers.map((layer) => {
         const paint = colors[color ?? layer.color];
         const isFilled = layer.strokeWidth === 0;

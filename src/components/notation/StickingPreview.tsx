@@ -4,11 +4,11 @@ import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { getPreviewStrokes } from '../../notation/score/strokes';
 import type { Exercise } from '../../types/exercise';
+import { getItemAt } from '../../utils/getItemAt';
 import { getOppositeHand } from '../../utils/getOppositeHand';
 
 interface StickingPreviewProps {
   exercise: Exercise;
-  isSwapped?: boolean;
 }
 
 const FONT_SIZE = 14;
@@ -18,9 +18,9 @@ const LINE_HEIGHT = 18;
 /** The opening letters of an exercise. A screen reader skips them and hears the score instead. */
 export const StickingPreview = memo(function StickingPreview({
   exercise,
-  isSwapped = false,
 }: StickingPreviewProps): ReactElement {
   const { colors, fontScale } = useTheme();
+  const figureStrokeCount = getItemAt(exercise.figures, 0).strokeCount;
   const handColors = { R: colors.text, L: colors.leftHand };
 
   return (
@@ -33,13 +33,14 @@ export const StickingPreview = memo(function StickingPreview({
         { fontSize: FONT_SIZE * fontScale, lineHeight: LINE_HEIGHT * fontScale },
       ]}
     >
-      {getPreviewStrokes(exercise, isSwapped).map(({ tick, hand, graceCount }, index) => {
+      {getPreviewStrokes(exercise).map(({ tick, hand, graceCount }, index) => {
+        const startsGroup = graceCount > 0 || index % figureStrokeCount === 0;
         const graceHand = getOppositeHand(hand);
         return (
           <Fragment key={tick}>
+            {index > 0 && startsGroup && ' '}
             {graceCount > 0 && (
               <Text style={{ color: handColors[graceHand], fontSize: GRACE_FONT_SIZE * fontScale }}>
-                {index > 0 && ' '}
                 {graceHand.repeat(graceCount)}
               </Text>
             )}
@@ -52,5 +53,5 @@ export const StickingPreview = memo(function StickingPreview({
 });
 
 const styles = StyleSheet.create({
-  letters: { fontFamily: FONTS.numeral, letterSpacing: 0.8 },
+  letters: { fontFamily: FONTS.numeral, letterSpacing: 1.1 },
 });

@@ -12,11 +12,11 @@ export function getStrokes({ events }: Exercise, isSwapped: boolean): StrokeEven
 }
 
 /** Returns one roll of a counted roll, or else two figures' worth, which shows a change of lead. */
-export function getPreviewStrokes(exercise: Exercise, isSwapped: boolean): StrokeEvent[] {
+export function getPreviewStrokes(exercise: Exercise): StrokeEvent[] {
   const strokeCount =
     exercise.rollStrokeCount ??
     clampToRange(2 * getItemAt(exercise.figures, 0).strokeCount, PREVIEW_STROKE_COUNT_RANGE);
-  return getStrokes(exercise, isSwapped).slice(0, strokeCount);
+  return exercise.events.slice(0, strokeCount);
 }
 
 /** Returns each figure with the strokes of its first repetition. */

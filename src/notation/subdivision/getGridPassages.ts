@@ -111,5 +111,9 @@ export function getGridPassages(state: MetronomeState): GridPassage[] {
   const fullestNotation = getItemAt(notations, 0);
   const barNoteCount = getGrid(state).beatCount * fullestNotation.notes.length;
   if (barNoteCount > MAX_BAR_NOTE_COUNT) return beatPassages;
-  return [getBarPassage(state, fullestNotation, beat), ...beatPassages];
+
+  const bar = getBarPassage(state, fullestNotation, beat);
+  // The short gaps of a feel need a wide strip. A narrower one keeps the bar by spacing it evenly.
+  const evenNotes = bar.notes.map((note, index) => ({ ...note, position: index / barNoteCount }));
+  return [bar, { ...bar, notes: evenNotes }, ...beatPassages];
 }

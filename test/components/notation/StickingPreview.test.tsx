@@ -6,7 +6,7 @@ import { renderThemed } from './renderThemed';
 test.each([
   ['five-stroke-roll', 'RRLLR'],
   ['seventeen-stroke-roll', 'RRLLRRLLRRLLRRLLR'],
-  ['single-paradiddle', 'RLRRLRLL'],
+  ['single-paradiddle', 'RLRR LRLL'],
   ['flam', 'LR RL LR RL'],
 ])('previews %s as %s', async (id, expectedLetters) => {
   await renderThemed(<StickingPreview exercise={findExercise(id)} />);
