@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../components/common/Card';
+import { Divider } from '../components/common/Divider';
 import { ListRow } from '../components/common/ListRow';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { AppIdentity } from '../components/settings/AppIdentity';
-import { Divider } from '../components/settings/Divider';
 import { LicensesCard } from '../components/settings/LicensesCard';
 import { SettingsPage } from '../components/settings/SettingsPage';
 import { useAppNavigation } from '../hooks/useAppNavigation';

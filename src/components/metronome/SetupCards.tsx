@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetupSummaries } from '../../hooks/useSetupSummaries';
 import { AppPressable } from '../common/AppPressable';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -13,6 +14,7 @@ import { METRONOME_SHEETS } from './metronomeSheets';
 export function SetupCards(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const summaries = useSetupSummaries();
 
   return (
     <View style={styles.grid}>
@@ -20,6 +22,7 @@ export function SetupCards(): ReactElement {
         <AppPressable
           key={name}
           aria-label={t(`home.sheets.${name}`)}
+          accessibilityHint={summaries[name]}
           onPress={() => navigation.navigate(name)}
           style={styles.cell}
         >
@@ -27,6 +30,7 @@ export function SetupCards(): ReactElement {
             <ListRow
               tile={icon}
               title={t(`home.sheets.${name}`)}
+              description={summaries[name]}
               trailing={<Icon name="chevron-forward" color="textMuted" />}
             />
           </Card>

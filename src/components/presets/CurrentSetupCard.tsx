@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { PresetNameDialog } from './PresetNameDialog';
 import { SetupSummary } from './SetupSummary';
-import { suggestPresetName } from './describeSetup';
+import { suggestPresetName } from './suggestPresetName';
 
 export function CurrentSetupCard(): ReactElement {
   const { t } = useTranslation();

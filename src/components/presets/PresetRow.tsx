@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePresetActions } from '../../hooks/usePresetActions';
+import { describeMeter, describeTempo, describeTrainers } from '../../rhythm/describeSetup';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsOpenPresetEdited, selectOpenPreset } from '../../state/slices/presetsSlice';
 import type { RootState } from '../../state/store';
@@ -13,7 +14,6 @@ import { IconButton } from '../common/IconButton';
 import { PresetActionBar } from './PresetActionBar';
 import { SetupSummary } from './SetupSummary';
 import { SwipeToDelete } from './SwipeToDelete';
-import { describeMeter, describeTempo, describeTrainers } from './describeSetup';
 
 interface PresetRowProps {
   preset: Preset;

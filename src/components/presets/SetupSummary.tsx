@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../hooks/useLayout';
+import { describeMeter, describeTrainers } from '../../rhythm/describeSetup';
 import type { MetronomeState } from '../../types/metronome';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PrimaryGradient } from '../common/PrimaryGradient';
-import { describeMeter, describeTrainers } from './describeSetup';
 
 const TEMPO_TILE_SIZE = 56;
 
@@ -49,7 +49,7 @@ export function SetupSummary({ title, state, statusLabel }: SetupSummaryProps): 
         <AppText variant="caption" color="textMuted">
           {isOpen && (
             <AppText variant="captionBold" color="primary">
-              {statusLabel + t('presets.summary.separator')}
+              {statusLabel + t('meter.summary.separator')}
             </AppText>
           )}
           {describeMeter(state, t)}

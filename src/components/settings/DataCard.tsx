@@ -7,8 +7,8 @@ import { showToast } from '../../utils/showToast';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Dialog } from '../common/Dialog';
+import { Divider } from '../common/Divider';
 import { DataCounts } from './DataCounts';
-import { Divider } from './Divider';
 import { LinkRow } from './LinkRow';
 
 export function DataCard(): ReactElement {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Divider } from './Divider';
+import { Divider } from '../common/Divider';
 
 const OPEN_FONT_LICENSE = 'SIL Open Font License 1.1 (openfontlicense.org)';
 const MIT_LICENSE = 'MIT License (opensource.org/license/mit)';

@@ -9,10 +9,10 @@ import {
   setKeepAwake,
 } from '../../state/slices/settingsSlice';
 import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
 import { ListRow } from '../common/ListRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ToggleRow } from '../common/ToggleRow';
-import { Divider } from './Divider';
 
 export function PlaybackSettingsCard(): ReactElement {
   const { t } = useTranslation();

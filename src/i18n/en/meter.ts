@@ -1,1 +1,46 @@
-export const meter = {};
+export const meter = {
+  noteNames: { 1: 'Whole', 2: 'Half', 4: 'Quarter', 8: '8th', 16: '16th', 32: '32nd', 64: '64th' },
+  signature: {
+    title: 'Time signature',
+    description_one: '{{count}} {{note}} note in each bar',
+    description_other: '{{count}} {{note}} notes in each bar',
+    beatNotes: { 1: 'whole', 2: 'half', 4: 'quarter', 8: 'eighth', 16: 'sixteenth' },
+    common: 'Common meters',
+    numerator: 'Beats',
+    denominator: 'Beat note',
+  },
+  subdivision: {
+    title: 'Subdivision',
+    description_one: '{{count}} click in each beat',
+    description_other: '{{count}} clicks in each beat',
+    descriptionWithFeel: 'The feel makes it {{noteCount}} clicks in each beat',
+    names: {
+      none: '{{note}}',
+      eighth: '{{note}}',
+      triplet: '{{note}} triplet',
+      sixteenth: '{{note}}',
+      quintuplet: '{{note}} quintuplet',
+      sextuplet: '{{note}} sextuplet',
+      septuplet: '{{note}} septuplet',
+      nested: 'Nested',
+    },
+    outer: 'Outer tuplet',
+    inner: 'Inner tuplet',
+    tooManyNotes: '{{outer}} × {{inner}} makes {{noteCount}} notes. A beat holds at most {{max}}.',
+  },
+  grouping: {
+    title: 'Grouping',
+    description: 'Accents the first beat of each group',
+    custom: 'Custom',
+    editorHint: 'Tap a beat to split or join the groups there',
+    startAt: 'Start a group on beat {{beatNumber}}',
+  },
+  levels: {
+    title: 'Beat accents',
+    description: 'Tap a beat: normal → accent → off',
+    replacedByPractice: 'Accent practice is replacing these accents.',
+    replacedByPolyrhythm:
+      'These accents apply to a polyrhythm only when layer A has as many beats as the bar.',
+  },
+  summary: { separator: ' · ', tempo: '{{bpm}} BPM', nested: '{{outer}}×{{inner}} tuplets' },
+};

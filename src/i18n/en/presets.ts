@@ -27,24 +27,4 @@ export const presets = {
   renamed: 'Renamed to “{{name}}”',
   overwritten: 'Updated “{{name}}”',
   deleted: 'Deleted “{{name}}”',
-  summary: {
-    separator: ' · ',
-    tempo: '{{bpm}} BPM',
-    notes: {
-      half: 'Half notes',
-      quarter: 'Quarter notes',
-      eighth: '8th notes',
-      sixteenth: '16th notes',
-      thirtySecond: '32nd notes',
-      sixtyFourth: '64th notes',
-    },
-    tuplets: {
-      triplet: 'Triplets',
-      quintuplet: 'Quintuplets',
-      sextuplet: 'Sextuplets',
-      septuplet: 'Septuplets',
-      nested: '{{outer}}×{{inner}} tuplets',
-    },
-    modulation: 'Modulation',
-  },
 };

@@ -28,24 +28,4 @@ export const presets: Translation<'presets'> = {
   renamed: '名前を「{{name}}」に変更しました',
   overwritten: '「{{name}}」に上書きしました',
   deleted: '「{{name}}」を削除しました',
-  summary: {
-    separator: ' ・ ',
-    tempo: '{{bpm}} BPM',
-    notes: {
-      half: '2分音符',
-      quarter: '4分音符',
-      eighth: '8分音符',
-      sixteenth: '16分音符',
-      thirtySecond: '32分音符',
-      sixtyFourth: '64分音符',
-    },
-    tuplets: {
-      triplet: '3連符',
-      quintuplet: '5連符',
-      sextuplet: '6連符',
-      septuplet: '7連符',
-      nested: '{{outer}}×{{inner}}連符',
-    },
-    modulation: 'モジュレーション',
-  },
 };

@@ -1,16 +1,17 @@
-import { describeMeter, describeTrainers } from '../../../src/components/presets/describeSetup';
-import { i18n } from '../../../src/i18n';
-import { createMetronomeState, type MetronomeOverrides } from '../../support/createMetronomeState';
+import { i18n } from '../../src/i18n';
+import { describeMeter, describeTrainers } from '../../src/rhythm/describeSetup';
+import { createMetronomeState, type MetronomeOverrides } from '../support/createMetronomeState';
 
 const t = i18n.getFixedT('en');
 
 test.each<[MetronomeOverrides, string]>([
   [{}, '4/4'],
-  [{ subdivision: 'eighth' }, '4/4 · 8th notes'],
-  [{ num: 7, den: 8, subdivision: 'eighth' }, '7/8 · 2+2+3 · 16th notes'],
-  [{ den: 1, subdivision: 'eighth' }, '4/1 · Half notes'],
-  [{ den: 16, subdivision: 'sixteenth' }, '4/16 · 64th notes'],
-  [{ subdivision: 'quintuplet' }, '4/4 · Quintuplets'],
+  [{ subdivision: 'eighth' }, '4/4 · 8th'],
+  [{ num: 7, den: 8, subdivision: 'eighth' }, '7/8 · 2+2+3 · 16th'],
+  [{ den: 1, subdivision: 'eighth' }, '4/1 · Half'],
+  [{ den: 16, subdivision: 'sixteenth' }, '4/16 · 64th'],
+  [{ subdivision: 'quintuplet' }, '4/4 · 16th quintuplet'],
+  [{ num: 31, den: 16 }, '31/16 · 2×14 + 3'],
   [{ subdivision: 'nested', tupletNest: { outer: 3, inner: 5 } }, '4/4 · 3×5 tuplets'],
 ])('describes the meter of %j as %s', (overrides, expected) => {
   expect(describeMeter(createMetronomeState(overrides), t)).toBe(expected);

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { Card } from '../common/Card';
+import type { IconName } from '../common/Icon';
+import { ToggleRow } from '../common/ToggleRow';
+
+interface FeatureCardProps {
+  title: string;
+  description: string;
+  tile: IconName;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  /** Illustrates `description`. It stays visible, dimmed, while the feature is off. */
+  diagram?: ReactNode;
+  /** The controls, shown while the feature is on. */
+  children: ReactNode;
+}
+
+export function FeatureCard({ diagram, children, ...rowProps }: FeatureCardProps): ReactElement {
+  return (
+    <Card>
+      <ToggleRow {...rowProps} />
+      {diagram !== undefined && (
+        <View aria-hidden style={!rowProps.isOn && styles.dimmed}>
+          {diagram}
+        </View>
+      )}
+      {rowProps.isOn && <View style={styles.controls}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.4 },
+  controls: { gap: SPACING.sm },
+});

@@ -1,0 +1,6 @@
+/** Splits `items` into arrays of `chunkSize`. The last one can be shorter. */
+export function chunkItems<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}
