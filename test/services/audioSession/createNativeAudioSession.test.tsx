@@ -1,8 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { addUserInteractionListener } from 'expo-widgets';
 import { i18n } from '../../../src/i18n';
-import { createNativeAudioSession } from '../../../src/services/audioSession/createNativeAudioSession';
-import { createNativeAudioSession as createAndroidSession } from '../../../src/services/audioSession/createNativeAudioSession.android';
+import {
+  createNativeAudioSession,
+  createNativeAudioSession as createAndroidSession,
+} from '../../../src/services/audioSession/createNativeAudioSession';
 import { createNativeAudioSession as createIosSession } from '../../../src/services/audioSession/createNativeAudioSession.ios';
 import {
   audioSessionModule,

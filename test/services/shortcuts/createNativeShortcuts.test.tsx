@@ -2,8 +2,10 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { speak } from 'expo-speech';
 import { Linking } from 'react-native';
 import { i18n } from '../../../src/i18n';
-import { createNativeShortcuts } from '../../../src/services/shortcuts/createNativeShortcuts';
-import { createNativeShortcuts as createAndroidShortcuts } from '../../../src/services/shortcuts/createNativeShortcuts.android';
+import {
+  createNativeShortcuts,
+  createNativeShortcuts as createAndroidShortcuts,
+} from '../../../src/services/shortcuts/createNativeShortcuts';
 import { createNativeShortcuts as createIosShortcuts } from '../../../src/services/shortcuts/createNativeShortcuts.ios';
 import {
   intentsModule,
