@@ -2,15 +2,14 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MAX_COLUMN_WIDTH, SPACING } from '../constants/theme';
 import { type BeatsPerSystem, getScoreHeight } from '../notation/scoreGeometry';
-import { clampToRange } from '../utils/range';
 import { useLayout } from './useLayout';
 
 /** The margin around a card, and the margin between a card's edge and its score. */
 export const CARD_MARGIN = SPACING.md;
 const SCORE_MARGIN = 10;
 
-const LIST_WIDTH_RATIO = 0.35;
-const LIST_WIDTH_RANGE = { min: 176, max: 400 };
+const LIST_WIDTH_RATIOS = { phone: 0, phoneLandscape: 0.4, tablet: 0.35 };
+const MAX_LIST_WIDTH = 400;
 const MAX_CARD_PANE_WIDTH = 960;
 /** A narrower score is illegible with both bars on one system. */
 const MIN_ONE_SYSTEM_WIDTH = 480;
@@ -36,9 +35,10 @@ export function usePracticeLayout(): PracticeLayout {
   const { sizeClass, contentWidth, isLargeText } = useLayout();
   const isTwoColumn = sizeClass !== 'phone';
   const isCompact = sizeClass === 'phoneLandscape';
-  const listWidth = isTwoColumn
-    ? clampToRange(Math.round(contentWidth * LIST_WIDTH_RATIO), LIST_WIDTH_RANGE)
-    : 0;
+  const listWidth = Math.min(
+    Math.round(contentWidth * LIST_WIDTH_RATIOS[sizeClass]),
+    MAX_LIST_WIDTH,
+  );
   const cardPaneWidth = Math.min(
     contentWidth - listWidth,
     isTwoColumn ? MAX_CARD_PANE_WIDTH : MAX_COLUMN_WIDTH,

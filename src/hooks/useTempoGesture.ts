@@ -7,9 +7,9 @@ import { selectDisplayBpm } from '../state/slices/playbackSlice';
 import type { AppStore } from '../state/store';
 
 function createTempoGesture(store: AppStore, onTap: () => void): ComposedGesture {
-  let startBpm = 0;
-  let startY = 0;
-  let draggedBpm = 0;
+  // The worklets plugin copies the variables that a gesture callback captures, so the callbacks
+  // share an object.
+  const drag = { startBpm: 0, startY: 0, bpm: 0 };
 
   // The pan activates on the first movement, before the scroll view around it can. Travel comes
   // from `absoluteY`, because `translationY` restarts at activation.
@@ -18,14 +18,14 @@ function createTempoGesture(store: AppStore, onTap: () => void): ComposedGesture
     .runOnJS(true)
     .minDistance(1)
     .onBegin(({ absoluteY }) => {
-      startBpm = Math.round(selectDisplayBpm(store.getState()));
-      startY = absoluteY;
-      draggedBpm = startBpm;
+      drag.startBpm = Math.round(selectDisplayBpm(store.getState()));
+      drag.startY = absoluteY;
+      drag.bpm = drag.startBpm;
     })
     .onUpdate(({ absoluteY }) => {
-      const bpm = getDraggedBpm(startBpm, startY - absoluteY);
-      if (bpm !== draggedBpm) store.dispatch(setBpm(bpm));
-      draggedBpm = bpm;
+      const bpm = getDraggedBpm(drag.startBpm, drag.startY - absoluteY);
+      if (bpm !== drag.bpm) store.dispatch(setBpm(bpm));
+      drag.bpm = bpm;
     });
   const tap = Gesture.Tap()
     .runOnJS(true)

@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { App } from '../../App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeStorage } from '../fakes/createFakeStorage';
@@ -18,9 +19,14 @@ export async function renderApp({ storage, fontScale = 1, ...seed }: RenderOptio
     storage: storage ?? createFakeStorage(getSeedValues(seed)),
     getFontScale: () => fontScale,
   };
-  render(<App services={services} />);
+  const onRender = jest.fn();
+  render(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
   await screen.findAllByRole('tab');
-  return { services, user: userEvent.setup() };
+  return { services, onRender, user: userEvent.setup() };
 }
 
 export async function advanceTime(durationMs: number) {

@@ -43,9 +43,11 @@ export function Chip({
       {...pressableProps}
     >
       {icon && <Icon name={icon} size={15} color={contentColor} />}
-      <AppText variant={textVariant} color={contentColor} style={styles.label}>
-        {label}
-      </AppText>
+      {label !== '' && (
+        <AppText variant={textVariant} color={contentColor} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </AppPressable>
   );
 }

@@ -10,6 +10,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
+/** Keeps a toast off the header, where its Undo would cover a sheet's Done. */
+const HEADER_CLEARANCE = 76;
 const SLIDE_DURATION_MS = 180;
 const TONE_ICONS = {
   info: 'information-circle',
@@ -63,7 +65,7 @@ export function ToastHost(): ReactElement {
     <Toast
       type="app"
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration }}
     />
   );

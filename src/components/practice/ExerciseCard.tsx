@@ -14,6 +14,8 @@ import { Score } from '../notation/Score';
 import { ExerciseControls } from './ExerciseControls';
 import { ExerciseHeader } from './ExerciseHeader';
 
+const MIN_REGULAR_WIDTH = 330;
+
 interface ExerciseCardProps {
   exercise: Exercise;
   layout: CardLayout;
@@ -42,7 +44,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           cursorTick={isPlaying ? cursorTick : undefined}
         />
       </View>
-      <ExerciseControls exercise={exercise} />
+      <ExerciseControls exercise={exercise} isNarrow={scoreWidth < MIN_REGULAR_WIDTH} />
       {isCompact && explanation}
     </Card>
   );

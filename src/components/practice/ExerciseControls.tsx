@@ -14,13 +14,21 @@ import { Button } from '../common/Button';
 import { Stepper } from '../common/Stepper';
 
 /** Fits both labels, so the row does not wrap differently when Play becomes Stop. */
-const PLAY_BUTTON_WIDTH = 140;
+const PLAY_BUTTON_WIDTH = 124;
+
+const OPTION_ICONS = {
+  clickOff: 'volume-mute-outline',
+  swap: 'swap-horizontal',
+  log: 'create-outline',
+} as const;
 
 interface ExerciseControlsProps {
   exercise: Exercise;
+  /** Leaves out the unit and decorative icons, so that the controls stay on two rows. */
+  isNarrow: boolean;
 }
 
-export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElement {
+export function ExerciseControls({ exercise, isNarrow }: ExerciseControlsProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const navigation = useAppNavigation();
@@ -30,6 +38,7 @@ export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElem
     selectExerciseOptions(state, exercise),
   );
   const transportProps = useTransportButton({ kind: 'exercise', exerciseId });
+  const icons = isNarrow ? undefined : OPTION_ICONS;
 
   function updateOptions(changes: Partial<ExerciseOptions>): void {
     dispatch(updateExerciseOptions({ exerciseId, ...changes }));
@@ -42,12 +51,13 @@ export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElem
           name={t('common.tempo')}
           value={bpm}
           range={BPM_RANGE}
-          unit="BPM"
+          unit={isNarrow ? '' : 'BPM'}
           onChange={(nextBpm) => updateOptions({ bpm: nextBpm })}
           style={styles.stepper}
         />
         <Button
           style={[styles.playButton, { flexBasis: PLAY_BUTTON_WIDTH * fontScale }]}
+          size={isNarrow ? 'small' : 'medium'}
           {...transportProps}
         />
       </View>
@@ -56,7 +66,7 @@ export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElem
           role="switch"
           aria-checked={isClickOn}
           label={t('practice.click')}
-          icon={isClickOn ? 'checkmark' : 'volume-mute-outline'}
+          icon={isClickOn ? 'checkmark' : icons?.clickOff}
           variant={isClickOn ? 'tonal' : 'secondary'}
           size="small"
           onPress={() => updateOptions({ isClickOn: !isClickOn })}
@@ -66,7 +76,7 @@ export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElem
           role="switch"
           aria-checked={isSwapped}
           label={t('practice.swapHands')}
-          icon={isSwapped ? 'checkmark' : 'swap-horizontal'}
+          icon={isSwapped ? 'checkmark' : icons?.swap}
           variant={isSwapped ? 'tonal' : 'secondary'}
           size="small"
           onPress={() => updateOptions({ isSwapped: !isSwapped })}
@@ -74,7 +84,7 @@ export function ExerciseControls({ exercise }: ExerciseControlsProps): ReactElem
         />
         <Button
           label={t('practice.logSession')}
-          icon="create-outline"
+          icon={icons?.log}
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate('LogEntry', { exerciseId })}
@@ -90,5 +100,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stepper: { flexGrow: 1, minHeight: 52 },
   playButton: { flexGrow: 4, flexShrink: 1, paddingHorizontal: SPACING.sm },
-  option: { flexGrow: 1, paddingHorizontal: 6 },
+  option: { flexGrow: 1, paddingHorizontal: 3 },
 });

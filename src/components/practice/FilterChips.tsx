@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { ExerciseFilter } from '../../hooks/useFilteredExercises';
+import { usePracticeLayout } from '../../hooks/usePracticeLayout';
 import type { Exercise } from '../../types/exercise';
 import { Chip } from '../common/Chip';
 
 const FILTERS: readonly ExerciseFilter[] = ['all', 'rudiments', 'favorites'];
+const MIN_REGULAR_WIDTH = 370;
 
 interface FilterChipsProps {
   value: ExerciseFilter;
@@ -20,19 +22,27 @@ export function FilterChips({
   onChange,
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const { isTwoColumn, listWidth, cardPaneWidth } = usePracticeLayout();
+  const isNarrow = (isTwoColumn ? listWidth : cardPaneWidth) < MIN_REGULAR_WIDTH;
 
   return (
     <View role="radiogroup" aria-label={t('practice.filterLabel')} style={styles.row}>
-      {FILTERS.map((filter) => (
-        <Chip
-          key={filter}
-          label={t(`practice.filters.${filter}`, { total: exercisesByFilter[filter].length })}
-          icon={filter === 'favorites' ? 'star' : undefined}
-          background="surface"
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
+      {FILTERS.map((filter) => {
+        const label = t(`practice.filters.${filter}`, { total: exercisesByFilter[filter].length });
+        const icon = filter === 'favorites' ? 'star' : undefined;
+        return (
+          <Chip
+            key={filter}
+            aria-label={label}
+            label={isNarrow && icon ? '' : label}
+            icon={icon}
+            textVariant={isNarrow ? 'captionBold' : 'label'}
+            background="surface"
+            isSelected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        );
+      })}
     </View>
   );
 }
