@@ -8,8 +8,7 @@ import { MetronomeSheet } from '../components/metronome/MetronomeSheet';
 
 export function MeterScreen(): ReactElement {
   return (
-    <MetronomeSheet name="Meter">
-      <MeterPreview />
+    <MetronomeSheet name="Meter" pinnedContent={<MeterPreview />}>
       <TimeSignatureCard />
       <SubdivisionCard />
       <GroupingCard />

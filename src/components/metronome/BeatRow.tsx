@@ -8,6 +8,7 @@ import type { AccentLevel } from '../../types/metronome';
 import type { BeatLayer } from '../../types/timeline';
 import { AppPressable } from '../common/AppPressable';
 import { BeatCell, type BeatTone } from './BeatCell';
+import { getBeatTone } from './getBeatTone';
 
 const MIN_LABELLED_CELL_WIDTH = 22;
 
@@ -36,9 +37,8 @@ export function BeatRow({
   const gap = levels.length > 8 ? 2 : 5;
 
   function getTone(level: AccentLevel, beatIndex: number): BeatTone {
-    if (isBarMuted || level === 'off') return 'silent';
-    if (layer === 'secondary') return 'secondary';
-    return level === 'accent' && beatIndex === 0 ? 'downbeat' : level;
+    if (isBarMuted) return 'silent';
+    return layer === 'secondary' ? 'secondary' : getBeatTone(level, beatIndex);
   }
 
   return (

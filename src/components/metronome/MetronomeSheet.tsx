@@ -1,21 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useTransportButton } from '../../hooks/useTransportButton';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsMetronomePlaying } from '../../state/slices/playbackSlice';
 import type { MetronomeSheetName } from '../../types/navigation';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
-import { SheetScrollView } from '../common/SheetScrollView';
+import { SHEET_PADDING, SheetScrollView } from '../common/SheetScrollView';
 
 interface MetronomeSheetProps {
   name: MetronomeSheetName;
+  /** Stays above the scrolling cards, except in phone landscape, where there is no room. */
+  pinnedContent?: ReactElement;
   children: ReactNode;
 }
 
 /** A scrolling sheet with Start and Stop in its header, so that a change can be heard at once. */
-export function MetronomeSheet({ name, children }: MetronomeSheetProps): ReactElement {
+export function MetronomeSheet({
+  name,
+  pinnedContent,
+  children,
+}: MetronomeSheetProps): ReactElement {
   const { t } = useTranslation();
+  const canPin = useLayout().sizeClass !== 'phoneLandscape';
   const isPlaying = useAppSelector(selectIsMetronomePlaying);
   const transportProps = useTransportButton({ kind: 'metronome' });
 
@@ -25,7 +35,15 @@ export function MetronomeSheet({ name, children }: MetronomeSheetProps): ReactEl
       isSourceVisible={isPlaying}
       headerAccessory={<IconButton {...transportProps} />}
     >
-      <SheetScrollView>{children}</SheetScrollView>
+      {canPin && pinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
+      <SheetScrollView>
+        {!canPin && pinnedContent}
+        {children}
+      </SheetScrollView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

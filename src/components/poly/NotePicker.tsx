@@ -53,6 +53,9 @@ export function NotePicker({
             <OptionTile
               key={note}
               label={t('poly.modulation.noteOption', { label, note: t(`poly.notes.${note}`) })}
+              accessibilityHint={
+                hasResult ? t('meter.summary.tempo', { bpm: formatBpm(resultBpm) }) : undefined
+              }
               caption={hasResult ? formatBpm(resultBpm) : undefined}
               captionColor={hasResult && !isInRange(resultBpm, BPM_RANGE) ? 'error' : undefined}
               isSelected={note === value}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { BeatLayer } from '../../types/timeline';
+import { DiagramNumber } from '../setup/DiagramNumber';
 
-const BAR_HEIGHT = 24;
 const BAR_GAP = 3;
-const MIN_DOTTED_BEAT_WIDTH = 7;
+const MIN_NUMBERED_BAR_WIDTH = 20;
+const MIN_DOTTED_BEAT_WIDTH = 16;
 
 interface PolymeterBarsProps {
   layer: BeatLayer;
@@ -14,13 +16,7 @@ interface PolymeterBarsProps {
   width: number;
 }
 
-/** Returns the left edge of each item of `itemWidth` that is visible within `width`. */
-function getItemOffsets(itemWidth: number, width: number): number[] {
-  const itemCount = Math.ceil((width - BAR_GAP) / itemWidth);
-  return Array.from({ length: itemCount }, (_, index) => index * itemWidth);
-}
-
-/** A row of bars, with a dot for each beat where there is room. */
+/** A row of bars. Where there is room, each has its number and then a dot for each later beat. */
 export function PolymeterBars({
   layer,
   beatCount,
@@ -28,32 +24,36 @@ export function PolymeterBars({
   width,
 }: PolymeterBarsProps): ReactElement {
   const { colors } = useTheme();
-  const beatWidth = barWidth / beatCount;
+  const barCount = Math.ceil((width - BAR_GAP) / barWidth);
+  const dotCount = barWidth / beatCount >= MIN_DOTTED_BEAT_WIDTH ? beatCount - 1 : 0;
 
   return (
-    <Svg width={width} height={BAR_HEIGHT}>
-      {getItemOffsets(barWidth, width).map((x, barIndex) => (
-        <Rect
+    <View style={[styles.row, { width }]}>
+      {Array.from({ length: barCount }, (_, barIndex) => (
+        <View
           key={barIndex}
-          transform={`translate(${x + BAR_GAP / 2} 0)`}
-          width={barWidth - BAR_GAP}
-          height={BAR_HEIGHT}
-          rx={Math.min(7, barWidth / 4)}
-          fill={colors[layer]}
-        />
+          style={[styles.bar, { width: barWidth - BAR_GAP, backgroundColor: colors[layer] }]}
+        >
+          {barWidth >= MIN_NUMBERED_BAR_WIDTH && (
+            <DiagramNumber color="surface">{barIndex + 1}</DiagramNumber>
+          )}
+          {Array.from({ length: dotCount }, (_, dotIndex) => (
+            <View key={dotIndex} style={[styles.dot, { backgroundColor: colors.surface }]} />
+          ))}
+        </View>
       ))}
-      {beatWidth >= MIN_DOTTED_BEAT_WIDTH &&
-        getItemOffsets(beatWidth, width).map((x, beatIndex) => (
-          <Circle
-            key={beatIndex}
-            cx={x + beatWidth / 2}
-            cy={BAR_HEIGHT / 2}
-            r={
-              beatIndex % beatCount === 0 ? Math.min(4, beatWidth / 5) : Math.min(2, beatWidth / 8)
-            }
-            fill={colors.surface}
-          />
-        ))}
-    </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: BAR_GAP, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    height: 26,
+    borderRadius: 7,
+  },
+  dot: { width: 4, height: 4, borderRadius: RADIUS.pill },
+});

@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { getPolyrhythmPositions } from '../../rhythm/poly';
 import type { BeatLayer } from '../../types/timeline';
 import { AppText } from '../common/AppText';
+import { DiagramNumber } from '../setup/DiagramNumber';
 import { CurrentBeatRing } from './CurrentBeatRing';
 
 export const LAYER_LABEL_WIDTH = 34;
@@ -47,9 +48,7 @@ export function PolyrhythmLayer({
         >
           <View style={[styles.dot, { width: dotSize, height: dotSize, backgroundColor }]}>
             {dotSize >= MIN_NUMBERED_DOT_SIZE && (
-              <AppText variant="numeralSmall" style={styles.number} color="surface" maxScale={1}>
-                {beatIndex + 1}
-              </AppText>
+              <DiagramNumber color="surface">{beatIndex + 1}</DiagramNumber>
             )}
           </View>
           <View style={[styles.stem, { backgroundColor }]} />
@@ -73,5 +72,4 @@ const styles = StyleSheet.create({
   onset: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
   dot: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   stem: { flex: 1, width: 2 },
-  number: { fontSize: 14 },
 });

@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 interface OptionTileProps {
   /** The accessible label. */
   label: string;
+  accessibilityHint?: string;
   caption?: string;
   /** Overrides the colour that follows the selection. */
   captionColor?: ColorName;
@@ -19,6 +20,7 @@ interface OptionTileProps {
 /** One option of a single-choice group, chosen by its picture. */
 export function OptionTile({
   label,
+  accessibilityHint,
   caption,
   captionColor,
   isSelected,
@@ -32,6 +34,7 @@ export function OptionTile({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
+      accessibilityHint={accessibilityHint}
       onPress={onPress}
       style={[
         styles.tile,
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 2,
     paddingVertical: 6,
     borderWidth: 2,
     borderRadius: RADIUS.control,

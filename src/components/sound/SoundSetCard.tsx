@@ -13,7 +13,7 @@ import { OptionTile } from '../setup/OptionTile';
 import { SoundSetIcon } from './SoundSetIcon';
 
 /** Fits the longest name, seven full-width characters. */
-const MIN_TILE_WIDTH_EM = 7.6;
+const MIN_TILE_WIDTH_EM = 7.7;
 
 export function SoundSetCard(): ReactElement {
   const { t } = useTranslation();

@@ -10,6 +10,9 @@ import { AppText } from '../common/AppText';
 import { AccentMark } from '../metronome/AccentMark';
 import { getCountSyllable } from './getCountSyllable';
 
+/** The notes of a longer tuplet span several rows, so they are numbered. */
+const MAX_DOTTED_NOTE_COUNT = 7;
+
 interface AccentCellProps {
   cellIndex: number;
   subdivisionCount: number;
@@ -30,6 +33,24 @@ export const AccentCell = memo(function AccentCell({
   const unaccentedColor = subdivisionIndex === 0 ? 'text' : 'textMuted';
   const color = isAccented ? 'onPrimary' : unaccentedColor;
 
+  function renderLabel(): ReactElement {
+    if (syllable !== null) {
+      return (
+        <AppText variant="numeralSmall" color={color} maxScale={1.3}>
+          {syllable}
+        </AppText>
+      );
+    }
+    if (subdivisionCount > MAX_DOTTED_NOTE_COUNT) {
+      return (
+        <AppText variant="caption" color={color} maxScale={1.3}>
+          {subdivisionIndex + 1}
+        </AppText>
+      );
+    }
+    return <View style={[styles.dot, { backgroundColor: colors[color] }]} />;
+  }
+
   return (
     <AppPressable
       role="checkbox"
@@ -45,13 +66,7 @@ export const AccentCell = memo(function AccentCell({
         style={[styles.cell, { backgroundColor: colors[isAccented ? 'primary' : 'surfaceInset'] }]}
       >
         {isAccented && <AccentMark size={14} color={color} />}
-        {syllable === null ? (
-          <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-        ) : (
-          <AppText variant="numeralSmall" color={color} maxScale={1.3}>
-            {syllable}
-          </AppText>
-        )}
+        {renderLabel()}
       </View>
     </AppPressable>
   );

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { ClickDrop } from '../../types/metronome';
-import { AppText } from '../common/AppText';
+import { DiagramNumber } from '../setup/DiagramNumber';
 import { getDropBlocks } from './getDropBlocks';
 
-const CHARACTER_WIDTH = 9;
+const CHARACTER_WIDTH = 8;
 
 interface DropDiagramProps {
   drop: ClickDrop;
@@ -29,14 +29,7 @@ export function DropDiagram({ drop }: DropDiagramProps): ReactElement {
               : { borderColor: colors.primary, backgroundColor: colors.primary },
           ]}
         >
-          <AppText
-            variant="numeralSmall"
-            style={styles.number}
-            color={isMuted ? 'textMuted' : 'onPrimary'}
-            maxScale={1}
-          >
-            {label}
-          </AppText>
+          <DiagramNumber color={isMuted ? 'textMuted' : 'onPrimary'}>{label}</DiagramNumber>
         </View>
       ))}
     </View>
@@ -52,5 +45,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 8,
   },
-  number: { fontSize: 14 },
 });

@@ -38,8 +38,8 @@ export const meter: Translation<'meter'> = {
   },
   levels: {
     title: '拍の強弱',
-    description: 'タップで 通常 → アクセント → ミュート',
-    replacedByPractice: 'アクセント移動がオンの間は、そちらの強弱で鳴ります。',
+    description: 'タップで通常→アクセント→ミュート',
+    replacedByPractice: '今はアクセント移動の強弱で鳴ります。',
     replacedByPolyrhythm: 'ポリリズムでは、Aの数が拍の数と同じときだけ、この強弱で鳴ります。',
   },
   summary: { separator: ' ・ ', tempo: '{{bpm}} BPM', nested: '{{outer}}×{{inner}}連符' },

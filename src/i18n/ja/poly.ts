@@ -19,7 +19,7 @@ export const poly: Translation<'poly'> = {
     fromNote: '元の音符',
     toNote: '新しい音符',
     noteOption: '{{label}}：{{note}}',
-    afterBars: '切り替えまで',
+    afterBars: '切替まで',
     notSaved:
       '{{bpm}} BPMは{{min}}〜{{max}}の範囲外のため、保存できません。別の音符を選んでください。',
     skipped:
