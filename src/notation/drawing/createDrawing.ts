@@ -1,7 +1,7 @@
 import type { Layout, ShapeKind } from './Shape';
 
 /** The theme colours that notation uses. */
-export type DrawingColor = 'text' | 'textMuted' | 'outlineStrong' | 'leftHand';
+type DrawingColor = 'text' | 'textMuted' | 'outlineStrong' | 'leftHand';
 
 interface PathLayer {
   color: DrawingColor;

@@ -2,7 +2,7 @@ import { Flow, Glyph } from 'vexflow/bravura';
 import type { PathShape, ShapeKind } from './Shape';
 import { recordShapes, type Transform } from './recordShapes';
 
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 const ARC_THICKNESS = 1.7;
 

@@ -6,7 +6,7 @@ import type { PassageTuplet } from '../engraving/Passage';
 import { MAX_NOTE_VALUE } from '../engraving/metrics';
 import { getBeamCount } from '../getBeamCount';
 
-export interface BeatNote {
+interface BeatNote {
   /** The position in the beat, in [0, 1). */
   offset: number;
   value: number;
