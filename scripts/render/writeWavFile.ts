@@ -1,5 +1,5 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
-import { mixSegment } from '../../src/services/audio/mixSegment';
+import { createMixer } from '../../src/services/audio/createMixer';
 import { convertSecondsToFrames } from '../../src/services/audio/pcm';
 import { encodeWavData, encodeWavHeader } from '../../src/services/audio/wav';
 import type { Timeline } from '../../src/types/timeline';
@@ -14,6 +14,7 @@ export function writeWavFile(
   startSeconds: number,
   durationSeconds: number,
 ): void {
+  const mixSegment = createMixer(timeline, readSample);
   const startFrame = convertSecondsToFrames(startSeconds);
   const frameCount = convertSecondsToFrames(durationSeconds);
   const fileDescriptor = openSync(outputPath, 'w');
@@ -21,7 +22,7 @@ export function writeWavFile(
     writeFileSync(fileDescriptor, encodeWavHeader(frameCount));
     for (let offset = 0; offset < frameCount; offset += CHUNK_FRAME_COUNT) {
       const chunkFrameCount = Math.min(CHUNK_FRAME_COUNT, frameCount - offset);
-      const pcm = mixSegment(timeline, readSample, startFrame + offset, chunkFrameCount);
+      const pcm = mixSegment(startFrame + offset, chunkFrameCount);
       writeFileSync(fileDescriptor, encodeWavData(pcm));
     }
   } finally {

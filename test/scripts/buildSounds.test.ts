@@ -3,7 +3,7 @@ import { measureLoudnessDb } from '../../scripts/sounds/mastering';
 import { getSamplePath, readSample, SOUNDS_DIRECTORY } from '../../scripts/sounds/sampleFiles';
 import { getPeak } from '../../scripts/sounds/signal';
 import { synthesizeSamples } from '../../scripts/sounds/synthesizeSamples';
-import { MAX_SAMPLE_FRAME_COUNT } from '../../src/services/audio/mixSegment';
+import { MAX_SAMPLE_FRAME_COUNT } from '../../src/services/audio/createMixer';
 import { SAMPLE_IDS } from '../../src/services/audio/sampleIds';
 import { encodeWav } from '../../src/services/audio/wav';
 import { SOUND_SETS } from '../../src/types/metronome';

@@ -2,7 +2,7 @@ import type { ClockAnchor } from '../../../types/playback';
 import type { Timeline } from '../../../types/timeline';
 import type { SegmentPlayer, SegmentPlayerStatus } from '../AudioBackend';
 import type { Cancel, Runtime } from '../Runtime';
-import { mixSegment, type SampleLookup } from '../mixSegment';
+import { createMixer, type SampleLookup } from '../createMixer';
 import { convertSecondsToFrames } from '../pcm';
 import { createSegmentWriter } from './createSegmentWriter';
 import { createStreamClock, type StreamClock, type StreamTiming } from './createStreamClock';
@@ -39,6 +39,7 @@ export function createStream(
   startSeconds: number,
   context: StreamContext,
 ): Stream {
+  const mixSegment = createMixer(timeline, context.getSample);
   const startFrame = convertSecondsToFrames(startSeconds);
   const firstSegment = mixAudio(0, getSegmentDurationSeconds(0));
   const player = context.createSegmentPlayer(firstSegment, handleStatus);
@@ -52,8 +53,6 @@ export function createStream(
 
   function mixAudio(offsetSeconds: number, durationSeconds: number): Int16Array {
     return mixSegment(
-      timeline,
-      context.getSample,
       startFrame + convertSecondsToFrames(offsetSeconds),
       convertSecondsToFrames(durationSeconds),
     );

@@ -7,7 +7,7 @@ import {
   createMetronomeTimeline,
 } from '../../../../src/rhythm/metronomeTimeline';
 import type { TimelineFactory } from '../../../../src/services/audio/AudioEngine';
-import { mixSegment } from '../../../../src/services/audio/mixSegment';
+import { createMixer } from '../../../../src/services/audio/createMixer';
 import { convertSecondsToFrames } from '../../../../src/services/audio/pcm';
 import type { MetronomeState } from '../../../../src/types/metronome';
 import type { ExerciseOptions } from '../../../../src/types/playback';
@@ -51,5 +51,5 @@ export function renderTimeline(
 ): Int16Array {
   const startFrame = convertSecondsToFrames(startSeconds);
   const frameCount = convertSecondsToFrames(endSeconds) - startFrame;
-  return mixSegment(timeline, readSample, startFrame, frameCount);
+  return createMixer(timeline, readSample)(startFrame, frameCount);
 }

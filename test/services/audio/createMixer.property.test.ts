@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readSample } from '../../../scripts/sounds/sampleFiles';
 import { BPM_RANGE, COUNT_IN_BARS_RANGE } from '../../../src/constants/limits';
 import { EXERCISES } from '../../../src/data/exerciseLibrary';
-import { MAX_SAMPLE_FRAME_COUNT, mixSegment } from '../../../src/services/audio/mixSegment';
+import { MAX_SAMPLE_FRAME_COUNT, createMixer } from '../../../src/services/audio/createMixer';
 import { encodeWavData } from '../../../src/services/audio/wav';
 import type { Timeline } from '../../../src/types/timeline';
 import { metronomeStateArbitrary } from '../../support/metronomeStateArbitrary';
@@ -23,7 +23,7 @@ const startFrameArbitrary = fc.integer({ min: -4800, max: 3600 * 48_000 });
 const frameCountArbitrary = fc.integer({ min: 1, max: 48_000 });
 
 function mixBytes(timeline: Timeline, startFrame: number, frameCount: number) {
-  return encodeWavData(mixSegment(timeline, readSample, startFrame, frameCount));
+  return encodeWavData(createMixer(timeline, readSample)(startFrame, frameCount));
 }
 
 test('two adjacent segments equal one long segment', () => {
@@ -46,7 +46,7 @@ test('two adjacent segments equal one long segment', () => {
 
 test('no frame wraps, even if every sample stays at full scale', () => {
   const property = fc.property(timelineArbitrary, startFrameArbitrary, (timeline, startFrame) => {
-    const pcm = mixSegment(timeline, () => FULL_SCALE_SAMPLE, startFrame, 48_000);
+    const pcm = createMixer(timeline, () => FULL_SCALE_SAMPLE)(startFrame, 48_000);
 
     // Every term is positive, so only an overflow gives a negative frame.
     return pcm.every((value) => value >= 0);
@@ -57,7 +57,9 @@ test('no frame wraps, even if every sample stays at full scale', () => {
 
 test('no frame of the real samples exceeds 95 % of full scale', () => {
   const property = fc.property(timelineArbitrary, (timeline) =>
-    mixSegment(timeline, readSample, 0, 48_000).every((value) => value > -31_130 && value < 31_130),
+    createMixer(timeline, readSample)(0, 48_000).every(
+      (value) => value > -31_130 && value < 31_130,
+    ),
   );
 
   fc.assert(property, PARAMETERS);

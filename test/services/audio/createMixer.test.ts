@@ -1,4 +1,4 @@
-import { mixSegment } from '../../../src/services/audio/mixSegment';
+import { createMixer } from '../../../src/services/audio/createMixer';
 import type { SoundEvent } from '../../../src/types/sound';
 
 const CONSTANT_SAMPLE = new Int16Array(200).fill(4800);
@@ -11,7 +11,7 @@ function createEvent(onsetFrame: number, fields: Partial<SoundEvent> = {}): Soun
 function mixEvents(events: SoundEvent[], startFrame: number, frameCount: number) {
   const getSoundEvents = (startSeconds: number, endSeconds: number) =>
     events.filter(({ onsetSeconds }) => onsetSeconds >= startSeconds && onsetSeconds < endSeconds);
-  return [...mixSegment({ getSoundEvents }, () => CONSTANT_SAMPLE, startFrame, frameCount)];
+  return [...createMixer({ getSoundEvents }, () => CONSTANT_SAMPLE)(startFrame, frameCount)];
 }
 
 test('returns silence for no events', () => {
@@ -41,6 +41,12 @@ test('sums samples of different layers', () => {
   const events = [createEvent(0, { gain: 0.5 }), createEvent(100, { layer: 'poly', gain: 0.25 })];
 
   expect(mixEvents(events, 99, 2)).toEqual([2400, 3600]);
+});
+
+test('continues a sample after the sample that it overlapped ends', () => {
+  const events = [createEvent(0, { gain: 0.5 }), createEvent(100, { layer: 'poly', gain: 0.25 })];
+
+  expect(mixEvents(events, 199, 2)).toEqual([3600, 1200]);
 });
 
 test('truncates a sample at the next onset of its layer', () => {
