@@ -8,6 +8,8 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const DELETE_THRESHOLD_POINTS = 120;
+/** A quarter of Swipeable's default mass, which halves the wait before `onDelete`. */
+const SPRING_OPTIONS = { mass: 0.5 };
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -29,6 +31,7 @@ export function SwipeToDelete({
     <Swipeable
       rightThreshold={DELETE_THRESHOLD_POINTS}
       overshootRight={false}
+      animationOptions={SPRING_OPTIONS}
       containerStyle={styles.container}
       onSwipeableOpenStartDrag={() => onSlidingChange?.(true)}
       onSwipeableClose={() => onSlidingChange?.(false)}
