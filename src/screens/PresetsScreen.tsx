@@ -43,7 +43,7 @@ export function PresetsScreen(): ReactElement {
       <FlatList
         data={presets}
         extraData={expandedId}
-        initialNumToRender={7}
+        initialNumToRender={4}
         windowSize={5}
         // Android dismisses the header's name dialog if the keyboard pushes the header out of view.
         removeClippedSubviews={false}
