@@ -6,6 +6,7 @@ import { setCountInBars } from '../../../src/state/slices/settingsSlice';
 import { selectUnreadableAreas } from '../../../src/state/slices/storageSlice';
 import type { AppStore, RootState } from '../../../src/state/store';
 import { createFakeStorage, type FakeStorage } from '../../fakes/createFakeStorage';
+import { READ_FAULTS, rejectReads } from '../../fixtures/readFaults';
 import {
   createLogEntry,
   createPreset,
@@ -15,7 +16,6 @@ import {
   PRESETS_KEY,
   SETTINGS_KEY,
 } from '../../fixtures/userData';
-import { READ_FAULTS, rejectReads } from '../../fixtures/readFaults';
 import { launchPersistence, loadState, settlePromises } from './launchPersistence';
 
 jest.useFakeTimers();
