@@ -1,12 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
 import { subSeconds } from 'date-fns/subSeconds';
+import { createRandom } from '../../scripts/createRandom';
 import { EXERCISES } from '../../src/data/exerciseLibrary';
 import { clampBpm } from '../../src/rhythm/tempo';
 import type { Language } from '../../src/types/language';
 import type { LogEntry } from '../../src/types/userData';
 import { getItemAt } from '../../src/utils/getItemAt';
-import { createRandom } from './createRandom';
 import { createSampleId } from './createSampleId';
 
 /** The exercises that the sample drummer practises, by their number in the library. */
@@ -19,7 +19,7 @@ const NOTES: Record<Language, string[]> = {
   en: ['Weak second left', 'Stayed relaxed', 'Rushing in bar 2', 'Match the accent heights'],
 };
 
-const SEED = 1;
+const SEED = 'sample log';
 const NOTE_PROBABILITY = 0.35;
 const MIN_DAILY_ENTRY_COUNT = 2;
 const MAX_PRACTICE_DAY_COUNT = 2500;
