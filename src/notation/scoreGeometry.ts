@@ -25,7 +25,7 @@ const LEFT_MARGIN = 73;
 const RIGHT_MARGIN = 13;
 const INNER_BARLINE_GAP = 14;
 /** A wider score gains space between its notes instead of larger notes. */
-const MAX_SCALE = 1;
+const MAX_SCALE = 1.3;
 
 /** From the staff line up to the top of the accents and tuplet numerals. */
 export const SYSTEM_ASCENT = 60;

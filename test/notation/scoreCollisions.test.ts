@@ -4,11 +4,12 @@ import { layoutScore } from '../../src/notation/score/layoutScore';
 import { getScoreGeometry } from '../../src/notation/scoreGeometry';
 import { findClippedShapes, findCollisions } from './support/layoutFaults';
 
-// Score widths on screens of 320, 390 and 820 points, then with large text and in landscape.
+// Score widths on screens of 320, 390, 820 and 1440 points, then with large text and in landscape.
 describe.each([
   { width: 272, beatsPerSystem: 4 },
   { width: 342, beatsPerSystem: 4 },
   { width: 772, beatsPerSystem: 4 },
+  { width: 916, beatsPerSystem: 4 },
   { width: 272, beatsPerSystem: 2 },
   { width: 480, beatsPerSystem: 8 },
 ] as const)(

@@ -33,6 +33,9 @@ export type ShapeKind =
 export interface PathShape {
   kind: ShapeKind;
   bounds: Bounds;
+  x: number;
+  y: number;
+  /** Relative SVG commands that start at (x, y), so a shape moves without being rewritten. */
   pathData: string;
   /** 0 for a filled path. */
   strokeWidth: number;

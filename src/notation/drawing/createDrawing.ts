@@ -51,7 +51,7 @@ export function createDrawing({ shapes, viewport, scale }: Layout): Drawing {
         strokeWidth,
         pathData: '',
       });
-      layer.pathData += shape.pathData;
+      layer.pathData += `M${shape.x.toFixed(2)} ${shape.y.toFixed(2)}${shape.pathData}`;
     } else {
       const { fontSize } = shape;
       const key = `${color} ${fontSize}`;

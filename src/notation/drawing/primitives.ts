@@ -1,10 +1,14 @@
 import { Flow, Glyph } from 'vexflow/bravura';
 import type { PathShape, ShapeKind } from './Shape';
 import { recordShapes, type Transform } from './recordShapes';
+import { translateShapes } from './translateShapes';
 
 type Point = [x: number, y: number];
 
 const ARC_THICKNESS = 1.7;
+
+/** Stays small, because every caller passes a constant scale and slant. */
+const glyphCache: Record<string, PathShape[]> = {};
 
 export function drawPolyline(
   kind: ShapeKind,
@@ -43,10 +47,16 @@ export function drawArc(
 }
 
 /** `glyphName` is a SMuFL name in the Bravura font. */
-export function drawGlyph(kind: ShapeKind, glyphName: string, transform: Transform): PathShape[] {
-  return recordShapes(kind, transform, (context) => {
+export function drawGlyph(
+  kind: ShapeKind,
+  glyphName: string,
+  { x = 0, y = 0, scale = 1, slant = 0 }: Transform,
+): PathShape[] {
+  const key = `${kind} ${glyphName} ${scale} ${slant}`;
+  glyphCache[key] ??= recordShapes(kind, { scale, slant }, (context) => {
     Glyph.renderGlyph(context, 0, 0, Flow.NOTATION_FONT_SCALE, glyphName);
   });
+  return translateShapes(glyphCache[key], x, y);
 }
 
 export function getGlyphWidth(glyphName: string): number {

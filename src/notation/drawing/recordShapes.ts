@@ -11,6 +11,13 @@ export interface Transform {
   slant?: number;
 }
 
+interface Offset {
+  x: number;
+  y: number;
+}
+
+const ORIGIN: Offset = { x: 0, y: 0 };
+
 /** The groups that VexFlow opens around the parts of a note. */
 const GROUP_KINDS: readonly ShapeKind[] = ['notehead', 'stem', 'beam'];
 
@@ -18,7 +25,7 @@ function createEmptyBounds(): Bounds {
   return { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 }
 
-function roundCoordinate(value: number): number {
+export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
@@ -28,6 +35,9 @@ class ShapeRecorder extends GeometryContext {
   private pathData = '';
   private bounds = createEmptyBounds();
   private lineWidth = 1;
+  /** The current point and the start of its subpath, as offsets from the transformed origin. */
+  private pen = ORIGIN;
+  private subpathStart = ORIGIN;
 
   constructor(
     private readonly defaultKind: ShapeKind,
@@ -51,32 +61,32 @@ class ShapeRecorder extends GeometryContext {
 
   beginPath(): this {
     this.pathData = '';
+    this.pen = ORIGIN;
     this.bounds = createEmptyBounds();
     return this;
   }
 
   moveTo(x: number, y: number): this {
-    this.pathData += `M${this.addPoint(x, y)}`;
-    return this;
+    this.subpathStart = this.addPoint(x, y);
+    return this.addCommand('m', [], this.subpathStart);
   }
 
   lineTo(x: number, y: number): this {
-    this.pathData += `L${this.addPoint(x, y)}`;
-    return this;
+    return this.addCommand('l', [], this.addPoint(x, y));
   }
 
   quadraticCurveTo(x1: number, y1: number, x: number, y: number): this {
-    this.pathData += `Q${this.addPoint(x1, y1)} ${this.addPoint(x, y)}`;
-    return this;
+    return this.addCommand('q', [this.addPoint(x1, y1)], this.addPoint(x, y));
   }
 
   bezierCurveTo(x1: number, y1: number, x2: number, y2: number, x: number, y: number): this {
-    this.pathData += `C${this.addPoint(x1, y1)} ${this.addPoint(x2, y2)} ${this.addPoint(x, y)}`;
-    return this;
+    const controlPoints = [this.addPoint(x1, y1), this.addPoint(x2, y2)];
+    return this.addCommand('c', controlPoints, this.addPoint(x, y));
   }
 
   closePath(): this {
-    this.pathData += 'Z';
+    this.pathData += 'z';
+    this.pen = this.subpathStart;
     return this;
   }
 
@@ -88,22 +98,35 @@ class ShapeRecorder extends GeometryContext {
     return this.addShape(roundCoordinate(this.lineWidth * this.transform.scale));
   }
 
-  /** Adds a point to the bounds and returns its path data. Control points enclose their curve. */
-  private addPoint(recordedX: number, recordedY: number): string {
+  /** Transforms a point and adds it to the bounds. Control points enclose their curve. */
+  private addPoint(recordedX: number, recordedY: number): Offset {
     const { transform, bounds } = this;
-    const x = transform.x + (recordedX - recordedY * transform.slant) * transform.scale;
-    const y = transform.y + recordedY * transform.scale;
-    if (x < bounds.left) bounds.left = x;
-    if (x > bounds.right) bounds.right = x;
-    if (y < bounds.top) bounds.top = y;
-    if (y > bounds.bottom) bounds.bottom = y;
-    return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+    const offset = {
+      x: roundCoordinate((recordedX - recordedY * transform.slant) * transform.scale),
+      y: roundCoordinate(recordedY * transform.scale),
+    };
+    bounds.left = Math.min(bounds.left, transform.x + offset.x);
+    bounds.right = Math.max(bounds.right, transform.x + offset.x);
+    bounds.top = Math.min(bounds.top, transform.y + offset.y);
+    bounds.bottom = Math.max(bounds.bottom, transform.y + offset.y);
+    return offset;
+  }
+
+  private addCommand(command: string, controlPoints: Offset[], endPoint: Offset): this {
+    const coordinates = [...controlPoints, endPoint].map(
+      ({ x, y }) => `${roundCoordinate(x - this.pen.x)} ${roundCoordinate(y - this.pen.y)}`,
+    );
+    this.pathData += command + coordinates.join(' ');
+    this.pen = endPoint;
+    return this;
   }
 
   private addShape(strokeWidth: number): this {
     this.shapes.push({
       kind: this.groupKinds.at(-1) ?? this.defaultKind,
       bounds: expandBounds(this.bounds, strokeWidth / 2),
+      x: this.transform.x,
+      y: this.transform.y,
       pathData: this.pathData,
       strokeWidth,
     });

@@ -1,16 +1,19 @@
-export interface PassageNote {
-  /** A fraction of the passage's width, in [0, 1). */
-  position: number;
+interface NoteSymbol {
   /** Notes of this value in a whole note: 4 is a quarter note. */
   value: number;
-  /** Adjacent notes with one index share a beam, if their values have beams. */
-  beamIndex: number;
   isRest?: boolean;
   isDotted?: boolean;
   isAccented?: boolean;
   isBuzz?: boolean;
   slashCount?: number;
   graceCount?: number;
+}
+
+export interface PassageNote extends NoteSymbol {
+  /** A fraction of the passage's width, in [0, 1). */
+  position: number;
+  /** Adjacent notes with one index share a beam, if their values have beams. */
+  beamIndex: number;
 }
 
 export interface PassageTuplet {
@@ -35,7 +38,10 @@ export interface PassagePlacement {
   stemLength: number;
 }
 
-/** `x` is the centre of the notehead. */
-export interface PlacedNote extends PassageNote {
+/** A note of a beam group. */
+export interface GroupNote extends NoteSymbol {
+  /** The centre of the notehead. */
   x: number;
+  /** Breaks every beam but the first after this note. */
+  endsSubgroup?: boolean;
 }

@@ -1,4 +1,5 @@
 import { Beam, type RenderContext, Stave, type StaveNote, TickContext } from 'vexflow/bravura';
+import type { GroupNote } from './Passage';
 
 /** The middle line of a treble stave, which is the snare position. */
 export const SNARE_KEYS = ['b/4'];
@@ -6,18 +7,14 @@ export const SNARE_KEYS = ['b/4'];
 /** Only positions notes, with its middle line at y = 0. */
 const STAVE = new Stave(0, -20, 0, { space_above_staff_ln: 0 });
 
-interface GroupNote {
+interface PlacedStaveNote extends Pick<GroupNote, 'x' | 'endsSubgroup'> {
   staveNote: StaveNote;
-  /** The centre of the notehead. */
-  x: number;
-  /** Breaks every beam but the first after this note. */
-  endsSubgroup?: boolean;
 }
 
 /** Draws one note, or several under a flat beam. */
 export function drawNoteGroup(
   context: RenderContext,
-  notes: readonly GroupNote[],
+  notes: readonly PlacedStaveNote[],
   stemLength: number,
 ): void {
   for (const { staveNote, x } of notes) {
@@ -34,7 +31,7 @@ export function drawNoteGroup(
   beam?.setContext(context).draw();
 }
 
-function createFlatBeam(notes: readonly GroupNote[]): Beam {
+function createFlatBeam(notes: readonly PlacedStaveNote[]): Beam {
   const beam = new Beam(notes.map(({ staveNote }) => staveNote));
   beam.render_options.flat_beams = true;
   beam.render_options.min_flat_beam_offset = 0;

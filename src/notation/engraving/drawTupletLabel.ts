@@ -1,12 +1,11 @@
 import type { PathShape } from '../drawing/Shape';
-import { getUnionBounds } from '../drawing/bounds';
 import { drawGlyph, getGlyphWidth } from '../drawing/primitives';
 
 // VexFlow's Bravura omits the italic tuplet digits, so time signature digits are slanted instead.
 const DIGIT_SCALE = 0.62;
 const DIGIT_SLANT = 0.2;
-const CHARACTER_GAP = 1;
-const COLON_WIDTH = 5;
+const CHARACTER_GAP = 2.4;
+const COLON_WIDTH = 6;
 
 function getCharacterWidth(character: string): number {
   return character === ':'
@@ -29,13 +28,12 @@ export function getTupletLabelWidth(label: string): number {
 }
 
 /** `label` has only digits and colons. */
-export function drawTupletLabel(label: string, centerX: number, centerY: number): PathShape {
+export function drawTupletLabel(label: string, centerX: number, centerY: number): PathShape[] {
   const shapes: PathShape[] = [];
   let x = centerX - getTupletLabelWidth(label) / 2;
   for (const character of label) {
     shapes.push(...drawCharacter(character, x, centerY));
     x += getCharacterWidth(character);
   }
-  const pathData = shapes.map((shape) => shape.pathData).join('');
-  return { kind: 'tupletNumeral', bounds: getUnionBounds(shapes), pathData, strokeWidth: 0 };
+  return shapes;
 }

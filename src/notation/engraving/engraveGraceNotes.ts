@@ -2,7 +2,7 @@ import { StaveNote } from 'vexflow/bravura';
 import type { PathShape } from '../drawing/Shape';
 import { drawArc, drawPolyline } from '../drawing/primitives';
 import { recordShapes } from '../drawing/recordShapes';
-import type { PlacedNote } from './Passage';
+import type { GroupNote } from './Passage';
 import { drawNoteGroup, SNARE_KEYS } from './drawNoteGroup';
 import { NOTEHEAD_WIDTH, STEM_OFFSET_X } from './metrics';
 
@@ -22,7 +22,7 @@ export function getLeftExtent(graceCount: number): number {
 }
 
 /** Engraves a flam's slashed grace note or a drag's beamed pair, slurred to the main note. */
-export function engraveGraceNotes({ x, graceCount = 0 }: PlacedNote, staffY: number): PathShape[] {
+export function engraveGraceNotes({ x, graceCount = 0 }: GroupNote): PathShape[] {
   if (graceCount === 0) return [];
 
   const isFlam = graceCount === 1;
@@ -31,7 +31,7 @@ export function engraveGraceNotes({ x, graceCount = 0 }: PlacedNote, staffY: num
     staveNote: new StaveNote({ keys: SNARE_KEYS, duration: isFlam ? '8' : '16' }),
     x: (index * GRACE_PITCH) / GRACE_SCALE,
   }));
-  const noteShapes = recordShapes('flag', { x: firstX, y: staffY, scale: GRACE_SCALE }, (context) =>
+  const noteShapes = recordShapes('flag', { x: firstX, scale: GRACE_SCALE }, (context) =>
     drawNoteGroup(context, notes, GRACE_STEM_LENGTH / GRACE_SCALE),
   );
 
@@ -39,17 +39,17 @@ export function engraveGraceNotes({ x, graceCount = 0 }: PlacedNote, staffY: num
     ...noteShapes.map((shape) =>
       shape.kind === 'stem' ? { ...shape, strokeWidth: GRACE_LINE_WIDTH } : shape,
     ),
-    ...(isFlam ? drawFlamSlash(firstX + STEM_OFFSET_X * GRACE_SCALE, staffY) : []),
-    ...drawArc('slur', [firstX - 0.5, staffY + 5.5], [x - 1.5, staffY + 7.5], 4.4),
+    ...(isFlam ? drawFlamSlash(firstX + STEM_OFFSET_X * GRACE_SCALE) : []),
+    ...drawArc('slur', [firstX - 0.5, 5.5], [x - 1.5, 7.5], 4.4),
   ];
 }
 
-function drawFlamSlash(stemX: number, staffY: number): PathShape[] {
+function drawFlamSlash(stemX: number): PathShape[] {
   return drawPolyline(
     'slash',
     [
-      [stemX - 4, staffY - 8],
-      [stemX + 7.5, staffY - 17],
+      [stemX - 4, -8],
+      [stemX + 7.5, -17],
     ],
     GRACE_LINE_WIDTH,
   );

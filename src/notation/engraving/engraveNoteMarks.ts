@@ -2,7 +2,7 @@ import type { PathShape } from '../drawing/Shape';
 import { drawGlyph, getGlyphWidth } from '../drawing/primitives';
 import { recordShapes } from '../drawing/recordShapes';
 import { getBeamCount } from '../getBeamCount';
-import type { PassagePlacement, PlacedNote } from './Passage';
+import type { GroupNote } from './Passage';
 import { BEAM_PITCH, NOTEHEAD_WIDTH, SLASH_PITCH, STEM_OFFSET_X } from './metrics';
 
 const ACCENT_GLYPH = 'articAccentAbove';
@@ -17,26 +17,23 @@ const BUZZ_OUTLINE = [
 ] as const;
 
 /** Returns the middle of the part of the stem between the notehead and the beams. */
-function getStemCenter(
-  { x, value }: PlacedNote,
-  { staffY, stemLength }: PassagePlacement,
-): { x: number; y: number } {
+function getStemCenter({ x, value }: GroupNote, stemLength: number): { x: number; y: number } {
   const hasStem = value > 1;
   const freeLength = stemLength - getBeamCount(value) * BEAM_PITCH;
-  return { x: hasStem ? x + STEM_OFFSET_X : x, y: staffY - 4 - freeLength / 2 };
+  return { x: hasStem ? x + STEM_OFFSET_X : x, y: -4 - freeLength / 2 };
 }
 
-function drawSlashes(note: PlacedNote, placement: PassagePlacement): PathShape[] {
+function drawSlashes(note: GroupNote, stemLength: number): PathShape[] {
   const { slashCount = 0 } = note;
-  const { x, y } = getStemCenter(note, placement);
+  const { x, y } = getStemCenter(note, stemLength);
   const topY = y - ((slashCount - 1) * SLASH_PITCH) / 2;
   return Array.from({ length: slashCount }, (_, index) =>
     drawGlyph('slash', 'tremolo1', { x, y: topY + index * SLASH_PITCH, scale: SLASH_SCALE }),
   ).flat();
 }
 
-function drawBuzz(note: PlacedNote, placement: PassagePlacement): PathShape[] {
-  return recordShapes('buzz', getStemCenter(note, placement), (context) => {
+function drawBuzz(note: GroupNote, stemLength: number): PathShape[] {
+  return recordShapes('buzz', getStemCenter(note, stemLength), (context) => {
     const [firstPoint, ...otherPoints] = BUZZ_OUTLINE;
     context.beginPath().moveTo(...firstPoint);
     otherPoints.forEach(([x, y]) => context.lineTo(x, y));
@@ -44,25 +41,25 @@ function drawBuzz(note: PlacedNote, placement: PassagePlacement): PathShape[] {
   });
 }
 
-function drawDot({ x }: PlacedNote, { staffY }: PassagePlacement): PathShape[] {
-  return drawGlyph('dot', 'augmentationDot', { x: x + NOTEHEAD_WIDTH / 2 + 4.5, y: staffY - 4.5 });
+function drawDot({ x }: GroupNote): PathShape[] {
+  return drawGlyph('dot', 'augmentationDot', { x: x + NOTEHEAD_WIDTH / 2 + 4.5, y: -4.5 });
 }
 
-function drawAccent({ x }: PlacedNote, { staffY, stemLength }: PassagePlacement): PathShape[] {
+function drawAccent({ x }: GroupNote, stemLength: number): PathShape[] {
   // Between the notehead and the stem, where it reads as centred on the note.
   const centerX = x + STEM_OFFSET_X / 2;
   return drawGlyph('accent', ACCENT_GLYPH, {
     x: centerX - getGlyphWidth(ACCENT_GLYPH) / 2,
-    y: staffY - stemLength - ACCENT_GAP,
+    y: -stemLength - ACCENT_GAP,
   });
 }
 
 /** Engraves the marks of a note at fixed heights, so that they line up along a passage. */
-export function engraveNoteMarks(note: PlacedNote, placement: PassagePlacement): PathShape[] {
+export function engraveNoteMarks(note: GroupNote, stemLength: number): PathShape[] {
   return [
-    ...drawSlashes(note, placement),
-    ...(note.isBuzz ? drawBuzz(note, placement) : []),
-    ...(note.isDotted ? drawDot(note, placement) : []),
-    ...(note.isAccented ? drawAccent(note, placement) : []),
+    ...drawSlashes(note, stemLength),
+    ...(note.isBuzz ? drawBuzz(note, stemLength) : []),
+    ...(note.isDotted ? drawDot(note) : []),
+    ...(note.isAccented ? drawAccent(note, stemLength) : []),
   ];
 }

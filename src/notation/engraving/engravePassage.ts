@@ -1,49 +1,71 @@
 import { StaveNote } from 'vexflow/bravura';
+import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape } from '../drawing/Shape';
-import { recordShapes } from '../drawing/recordShapes';
-import type { Passage, PassageNote, PassagePlacement } from './Passage';
+import { recordShapes, roundCoordinate } from '../drawing/recordShapes';
+import { translateShapes } from '../drawing/translateShapes';
+import type { GroupNote, Passage, PassagePlacement } from './Passage';
 import { drawNoteGroup, SNARE_KEYS } from './drawNoteGroup';
 import { engraveGraceNotes } from './engraveGraceNotes';
 import { engraveNoteMarks } from './engraveNoteMarks';
 import { engraveTuplets } from './engraveTuplets';
 import { getBeamGroups } from './getBeamGroups';
 
-function createStaveNote({ value, isRest }: PassageNote): StaveNote {
-  return new StaveNote({ keys: SNARE_KEYS, duration: isRest ? `${value}r` : String(value) });
+/** Beam groups by their content. Most beats repeat, and moving shapes is faster than engraving. */
+export type GroupCache = Record<string, PathShape[]>;
+
+/** Engraves one beam group with its staff line at y = 0. */
+function engraveGroup(notes: readonly GroupNote[], stemLength: number): PathShape[] {
+  const staveNotes = notes.map(({ value, isRest, x, endsSubgroup }) => ({
+    staveNote: new StaveNote({ keys: SNARE_KEYS, duration: isRest ? `${value}r` : String(value) }),
+    x,
+    endsSubgroup,
+  }));
+  return [
+    // VexFlow draws a flag outside any named group.
+    ...recordShapes('flag', {}, (context) => drawNoteGroup(context, staveNotes, stemLength)),
+    ...notes.flatMap((note) => engraveNoteMarks(note, stemLength)),
+    ...notes.flatMap(engraveGraceNotes),
+  ];
 }
 
-export function engravePassage(passage: Passage, placement: PassagePlacement): PathShape[] {
-  const { startX, endX, staffY, stemLength } = placement;
-  const notes = passage.notes.map((note) => ({
-    ...note,
-    x: startX + note.position * (endX - startX),
-  }));
-  const beamGroups = getBeamGroups(notes);
+export function engravePassage(
+  { notes, tupletRows }: Passage,
+  { startX, endX, staffY, stemLength }: PassagePlacement,
+  groupCache: GroupCache = {},
+): PathShape[] {
   const tupletEndNotes = new Set(
-    passage.tupletRows
+    tupletRows
       .flat()
       .filter(({ firstIndex, lastIndex }) => firstIndex < lastIndex)
       .map(({ lastIndex }) => notes[lastIndex]),
   );
+  const groups = getBeamGroups(notes).map((group) =>
+    group.map((note): GroupNote => {
+      const { position, value, isRest, isDotted, isAccented, isBuzz, slashCount, graceCount } =
+        note;
+      const x = startX + position * (endX - startX);
+      const endsSubgroup = tupletEndNotes.has(note);
+      return {
+        x,
+        endsSubgroup,
+        value,
+        isRest,
+        isDotted,
+        isAccented,
+        isBuzz,
+        slashCount,
+        graceCount,
+      };
+    }),
+  );
 
-  // VexFlow draws a flag outside any named group.
-  const noteShapes = recordShapes('flag', { y: staffY }, (context) => {
-    for (const group of beamGroups) {
-      const groupNotes = group.map((note) => ({
-        staveNote: createStaveNote(note),
-        x: note.x,
-        endsSubgroup: tupletEndNotes.has(note),
-      }));
-      drawNoteGroup(context, groupNotes, stemLength);
-    }
+  const noteShapes = groups.flatMap((group) => {
+    const groupX = getItemAt(group, 0).x;
+    const localNotes = group.map((note) => ({ ...note, x: roundCoordinate(note.x - groupX) }));
+    const key = JSON.stringify([localNotes, stemLength]);
+    groupCache[key] ??= engraveGroup(localNotes, stemLength);
+    return translateShapes(groupCache[key], groupX, staffY);
   });
-  const markShapes = notes.flatMap((note) => engraveNoteMarks(note, placement));
-  const accents = markShapes.filter(({ kind }) => kind === 'accent');
-
-  return [
-    ...noteShapes,
-    ...markShapes,
-    ...notes.flatMap((note) => engraveGraceNotes(note, staffY)),
-    ...engraveTuplets(passage.tupletRows, beamGroups, staffY - stemLength, accents),
-  ];
+  const accents = noteShapes.filter(({ kind }) => kind === 'accent');
+  return [...noteShapes, ...engraveTuplets(tupletRows, groups, staffY - stemLength, accents)];
 }

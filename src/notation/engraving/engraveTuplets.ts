@@ -1,8 +1,8 @@
 import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape } from '../drawing/Shape';
-import { doBoundsOverlap, expandBounds } from '../drawing/bounds';
+import { doBoundsOverlap, expandBounds, getUnionBounds } from '../drawing/bounds';
 import { drawPolyline } from '../drawing/primitives';
-import type { PassageTuplet, PlacedNote } from './Passage';
+import type { GroupNote, PassageTuplet } from './Passage';
 import { drawTupletLabel } from './drawTupletLabel';
 import { STEM_OFFSET_X, THIN_LINE_WIDTH } from './metrics';
 
@@ -29,7 +29,7 @@ function drawBracketSide(hookX: number, innerX: number, y: number): PathShape[] 
 
 function engraveTuplet(
   { firstIndex, lastIndex, label }: PassageTuplet,
-  beamGroups: readonly PlacedNote[][],
+  beamGroups: readonly GroupNote[][],
   y: number,
   isOuter: boolean,
 ): PathShape[] {
@@ -38,19 +38,19 @@ function engraveTuplet(
   const lastNote = getItemAt(notes, lastIndex);
   const left = firstNote.x + STEM_OFFSET_X - BRACKET_OVERHANG;
   const right = lastNote.x + STEM_OFFSET_X + BRACKET_OVERHANG;
-  const labelShape = drawTupletLabel(label, (left + right) / 2, y);
+  const labelShapes = drawTupletLabel(label, (left + right) / 2, y);
 
   // A beam over exactly the tuplet's notes shows its extent, unless other tuplets lie between.
   const isWholeBeam = beamGroups.some(
     (group) => group[0] === firstNote && group.at(-1) === lastNote,
   );
-  if (isWholeBeam && !isOuter) return [labelShape];
+  if (isWholeBeam && !isOuter) return labelShapes;
 
-  const labelBounds = expandBounds(labelShape.bounds, LABEL_PADDING);
+  const labelBounds = expandBounds(getUnionBounds(labelShapes), LABEL_PADDING);
   const hasRoomForBracket = labelBounds.left - left >= BRACKET_OVERHANG;
-  if (!hasRoomForBracket) return [labelShape];
+  if (!hasRoomForBracket) return labelShapes;
   return [
-    labelShape,
+    ...labelShapes,
     ...drawBracketSide(left, labelBounds.left, y),
     ...drawBracketSide(right, labelBounds.right, y),
   ];
@@ -59,7 +59,7 @@ function engraveTuplet(
 /** Puts the first row level with the accents, or every row higher if it would touch one. */
 export function engraveTuplets(
   tupletRows: readonly PassageTuplet[][],
-  beamGroups: readonly PlacedNote[][],
+  beamGroups: readonly GroupNote[][],
   stemTipY: number,
   accents: readonly PathShape[],
 ): PathShape[] {

@@ -6,8 +6,8 @@ export function isBeamable({ value, isRest }: PassageNote): boolean {
 }
 
 /** Splits `notes` into runs that share a beam. A note without a beam is a run of one. */
-export function getBeamGroups<Note extends PassageNote>(notes: readonly Note[]): Note[][] {
-  const groups: Note[][] = [];
+export function getBeamGroups(notes: readonly PassageNote[]): PassageNote[][] {
+  const groups: PassageNote[][] = [];
   for (const note of notes) {
     const group = groups.at(-1);
     const previousNote = group?.at(-1);

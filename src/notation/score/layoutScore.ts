@@ -1,6 +1,6 @@
 import type { Exercise } from '../../types/exercise';
 import type { Layout, Shape } from '../drawing/Shape';
-import { engravePassage } from '../engraving/engravePassage';
+import { engravePassage, type GroupCache } from '../engraving/engravePassage';
 import { getTickPoint, type ScoreGeometry } from '../scoreGeometry';
 import { engraveRollBrackets } from './engraveRollBrackets';
 import { engraveStaff } from './engraveStaff';
@@ -12,14 +12,19 @@ import { getStrokes } from './strokes';
 /** Longer than the standard 35, so that slashes and grace notes clear the beams. */
 const STEM_LENGTH = 40;
 
-function engraveSystem(exercise: Exercise, geometry: ScoreGeometry, systemIndex: number): Shape[] {
+function engraveSystem(
+  exercise: Exercise,
+  geometry: ScoreGeometry,
+  systemIndex: number,
+  groupCache: GroupCache,
+): Shape[] {
   const { ticksPerSystem, startX, endX } = geometry;
   const startTick = systemIndex * ticksPerSystem;
   const staffY = getTickPoint(geometry, startTick).y;
   const passage = getSystemPassage(exercise, geometry, startTick);
   return [
     ...engraveStaff(exercise, geometry, startTick),
-    ...engravePassage(passage, { startX, endX, staffY, stemLength: STEM_LENGTH }),
+    ...engravePassage(passage, { startX, endX, staffY, stemLength: STEM_LENGTH }, groupCache),
   ];
 }
 
@@ -30,8 +35,9 @@ export function layoutScore(
 ): Layout {
   const { notes, rollStrokeCount } = exercise;
   const strokes = getStrokes(exercise, isSwapped);
+  const groupCache: GroupCache = {};
   const systems = Array.from({ length: geometry.systemCount }, (_, systemIndex) =>
-    engraveSystem(exercise, geometry, systemIndex),
+    engraveSystem(exercise, geometry, systemIndex, groupCache),
   );
   const shapes = [
     ...systems.flat(),

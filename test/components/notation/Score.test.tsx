@@ -5,8 +5,8 @@ import { Score } from '../../../src/components/notation/Score';
 import { findExercise } from '../../../src/data/exerciseLibrary';
 import { renderThemed } from './renderThemed';
 
-// At this width one engraving unit is one point, and beats are 150 points apart from x = 73.
-const WIDTH = 686;
+// At this width one engraving unit is one point, and beats are 131 points apart from x = 73.
+const WIDTH = 610;
 
 async function renderScore(id: string, { isSwapped = false, language = 'en' } = {}) {
   jest.useFakeTimers();
@@ -76,7 +76,7 @@ describe('playback', () => {
 
     expect(getStyle('score-cursor')).toMatchObject({
       opacity: 1,
-      transform: [{ translateX: 223 }, { translateY: 210 }],
+      transform: [{ translateX: 204 }, { translateY: 210 }],
     });
   });
 
@@ -96,7 +96,7 @@ describe('playback', () => {
 
     expect(getStyle('letter-highlight-L')).toMatchObject({
       opacity: 1,
-      transform: [{ translateX: 110.5 }, { translateY: 60 }, { scale: 1 }],
+      transform: [{ translateX: 105.75 }, { translateY: 60 }, { scale: 1 }],
     });
   });
 
