@@ -18,7 +18,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run export:preview && npx expo serve dev --port ${port}`,
+    command: `npm run export:preview && npx expo serve dev/dist --port ${port}`,
     port,
     timeout: 600_000,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -1,7 +1,7 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/constants/theme';
 import type { Colors } from '../../src/constants/theme';
-import { createMetronomeMark } from './metronomeMark';
-import type { IconPath } from './metronomeMark';
+import { createMetronomeMark } from '../../src/utils/createMetronomeMark';
+import type { IconPath } from '../../src/utils/createMetronomeMark';
 
 interface BitmapIcon {
   fileName: string;

@@ -14,7 +14,7 @@ const SIZES = {
     borderRadius: RADIUS.control,
     iconSize: 16,
     textVariant: 'label',
-    maxScale: 2,
+    maxScale: 1.5,
   },
   medium: {
     minHeight: 52,
