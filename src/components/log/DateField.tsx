@@ -57,7 +57,7 @@ export function DateField({ date, error, onChange }: DateFieldProps): ReactEleme
           onPress={togglePicker}
           style={styles.dateButton}
         >
-          <AppText variant="subheading" align="center" maxScale={1.6} style={styles.dateText}>
+          <AppText variant="subheading" align="center" maxScale={1.4} style={styles.dateText}>
             {dateText}
           </AppText>
           <Icon name={isInlinePickerOpen ? 'caret-up' : 'caret-down'} size={12} color="textMuted" />

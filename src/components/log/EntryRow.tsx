@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useLogFormatters } from '../../hooks/useLogFormatters';
+import { useLogLayout } from '../../hooks/useLogLayout';
 import type { LogEntry } from '../../types/userData';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
@@ -31,6 +32,7 @@ export const EntryRow = memo(function EntryRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isLargeText } = useLayout();
+  const { hasRowTiles } = useLogLayout();
   const { describeSession } = useLogFormatters();
   const navigation = useAppNavigation();
   const description = describeSession(entry.minutes, entry.note);
@@ -39,7 +41,7 @@ export const EntryRow = memo(function EntryRow({
   const tempo = <Quantity value={entry.maxBpm} unit={t('log.bpmUnit')} variant="numeral" />;
   const nestedStyle = [
     styles.nested,
-    !isLargeText && styles.belowTile,
+    hasRowTiles && styles.belowTile,
     { borderColor: colors.outline },
   ];
 
@@ -53,7 +55,7 @@ export const EntryRow = memo(function EntryRow({
       >
         <RowSummary title={title} description={description}>
           {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
-          {isLargeText && tempo}
+          {isLargeText && <View style={styles.tempoLine}>{tempo}</View>}
         </RowSummary>
         {!isLargeText && tempo}
         <Icon name="chevron-forward" size={14} color="textMuted" />
@@ -66,11 +68,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 6,
     paddingHorizontal: SPACING.lg,
     paddingVertical: 6,
   },
+  tempoLine: { width: '100%' },
   nested: { marginLeft: SPACING.lg, borderLeftWidth: 2 },
   // Centres the border under the group's tile, and aligns the text with the group's title.
-  belowTile: { marginLeft: 33, paddingLeft: 29 },
+  belowTile: { marginLeft: 29, paddingLeft: 29 },
 });

@@ -59,16 +59,14 @@ export const GroupRow = memo(function GroupRow({
           title={title}
           description={description}
         >
-          <View style={styles.tags}>
-            {countLabel !== undefined && (
-              <RowTag
-                icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-                label={countLabel}
-                color="primary"
-              />
-            )}
-            {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
-          </View>
+          {countLabel !== undefined && (
+            <RowTag
+              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+              label={countLabel}
+              color="primary"
+            />
+          )}
+          {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
         </RowSummary>
       </AppPressable>
       <TrendButton group={group} exerciseTitle={title} />
@@ -82,13 +80,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   stackedRow: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   summary: { flexDirection: 'row', alignSelf: 'stretch' },
   fill: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });

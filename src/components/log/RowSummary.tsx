@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
-import { useLayout } from '../../hooks/useLayout';
+import { useLogLayout } from '../../hooks/useLogLayout';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { Tile } from '../common/Tile';
@@ -10,25 +10,27 @@ interface RowSummaryProps {
   title: string;
   tile?: IconName | number;
   description?: string;
-  /** A line below the description. */
+  /** Tags that follow the description, on its line where they fit. */
   children?: ReactNode;
 }
 
 /** The text of a log row. Its title is smaller than a ListRow's, to leave room for the tempo. */
 export function RowSummary({ title, tile, description, children }: RowSummaryProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { hasRowTiles } = useLogLayout();
 
   return (
     <View style={styles.row}>
-      {tile !== undefined && !isLargeText && <Tile content={tile} />}
+      {tile !== undefined && hasRowTiles && <Tile content={tile} />}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            {description}
-          </AppText>
-        )}
-        {children}
+        <View style={styles.details}>
+          {description !== undefined && (
+            <AppText variant="caption" color="textMuted" style={styles.description}>
+              {description}
+            </AppText>
+          )}
+          {children}
+        </View>
       </View>
     </View>
   );
@@ -43,4 +45,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
   },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  description: { maxWidth: '100%' },
 });

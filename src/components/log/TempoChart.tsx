@@ -4,20 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { type SizeClass, useLayout } from '../../hooks/useLayout';
 import { useLogFormatters } from '../../hooks/useLogFormatters';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import type { ChartPoint } from '../../state/log/chartPoints';
 import { getItemAt } from '../../utils/getItemAt';
 import { parseLocalDate } from '../../utils/localDate';
 
-const CHART_HEIGHT = 190;
+const CHART_HEIGHTS: Record<SizeClass, number> = { phone: 190, phoneLandscape: 150, tablet: 300 };
 /** Also keeps the ticks at whole numbers when every point has the same tempo. */
 const BPM_AXIS_MARGIN = 4;
 const MAX_DOT_COUNT = 20;
 /** A longer chart is labelled with months and years. */
 const MAX_DAY_LABEL_SPAN_DAYS = 180;
 /** The library reserves a fixed height for axis labels. */
-const MAX_AXIS_FONT_SCALE = 1.4;
+const MAX_AXIS_FONT_SCALE = 1.3;
 
 interface TempoChartProps {
   /** At least one point, oldest first. */
@@ -35,6 +36,7 @@ export function TempoChart({
 }: TempoChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { sizeClass } = useLayout();
   const { fontSize } = useTextStyle('caption', MAX_AXIS_FONT_SCALE);
   const { formatDate } = useLogFormatters();
   const first = getItemAt(points, 0);
@@ -61,7 +63,7 @@ export function TempoChart({
       xKey="date"
       series={[{ yKey: 'maxBpm', color: colors.primary, strokeWidth: 2.5 }]}
       width={width}
-      height={CHART_HEIGHT}
+      height={CHART_HEIGHTS[sizeClass]}
       yDomain={{
         min: Math.min(...bpms) - BPM_AXIS_MARGIN,
         max: peakBpm + BPM_AXIS_MARGIN,

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   },
   gain: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.pill },
   // The chart has margins of its own, so it extends into the card's padding.
-  chart: { alignSelf: 'center' },
+  chart: { alignSelf: 'center', marginTop: SPACING.xs, marginBottom: -SPACING.sm },
 });

@@ -27,7 +27,7 @@ export function TrendButton({ group, exerciseTitle }: TrendButtonProps): ReactEl
     <AppPressable
       aria-label={t('log.showProgress', { title: exerciseTitle })}
       onPress={() => navigation.navigate('ExerciseProgress', { exerciseId: group.exerciseId })}
-      style={[styles.button, { backgroundColor: colors.background }]}
+      style={[styles.button, { backgroundColor: colors.surfaceInset }]}
     >
       <View style={isLargeText ? styles.wideTrend : styles.trend}>
         <Quantity value={group.maxBpm} unit={t('log.bpmUnit')} variant="numeral" />

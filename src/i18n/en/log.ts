@@ -48,7 +48,7 @@ export const log = {
     chartSummary:
       'Chart of the highest tempo: {{firstBpm}} BPM on {{firstDate}}, {{lastBpm}} BPM on {{lastDate}}, with a peak of {{peakBpm}} BPM',
     singlePointSummary: 'Chart of the highest tempo: {{lastBpm}} BPM on {{lastDate}}',
-    singlePointHint: 'The line appears once there are two practice days.',
+    singlePointHint: 'A second practice day starts the line.',
     gain: '+{{gain}} BPM',
     gainLabel: '{{gain}} BPM faster over this period',
     period: 'Period',
@@ -63,7 +63,7 @@ export const log = {
     title: 'Choose an exercise',
     recent: 'Recent',
     search: 'Search',
-    searchPlaceholder: 'Name or number',
+    searchPlaceholder: 'Name or no.',
     noMatch: 'No exercise matches your search.',
     clearSearch: 'Clear search',
   },
@@ -88,8 +88,8 @@ export const log = {
     keepEditing: 'Keep editing',
     errors: {
       date: 'The date cannot be in the future.',
-      maxBpm: 'Enter a tempo from {{min}} to {{max}} BPM.',
-      minutes: 'Enter from {{min}} to {{max}} minutes.',
+      maxBpm: 'Enter {{min}} to {{max}} BPM.',
+      minutes: 'Enter {{min}} to {{max}} minutes.',
       note: 'A note can have at most {{max}} characters. This one has {{length}}.',
     },
   },

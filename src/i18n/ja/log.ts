@@ -13,7 +13,7 @@ export const log: Translation<'log'> = {
   sessionCount: '{{count}}回',
   sessionNumber: '{{number}}回目',
   detailSeparator: ' ・ ',
-  newBest: '自己ベスト更新',
+  newBest: 'ベスト更新',
   editHint: '記録を開いて、編集または削除します',
   showProgress: '{{title}}のテンポの推移を見る',
   saved: '記録を保存しました',
@@ -59,7 +59,7 @@ export const log: Translation<'log'> = {
     emptyDescription: '記録すると、テンポの推移がグラフになります。',
   },
   picker: {
-    title: 'エクササイズを選択',
+    title: '種目を選択',
     recent: '最近の練習',
     search: '検索',
     searchPlaceholder: '名前か番号',
@@ -87,8 +87,8 @@ export const log: Translation<'log'> = {
     keepEditing: '編集を続ける',
     errors: {
       date: '未来の日付では記録できません。',
-      maxBpm: 'テンポは{{min}}〜{{max}}で入力してください。',
-      minutes: '時間は{{min}}〜{{max}}分で入力してください。',
+      maxBpm: '{{min}}〜{{max}}で入力してください。',
+      minutes: '{{min}}〜{{max}}分で入力してください。',
       note: 'メモは{{max}}文字までです（現在{{length}}文字）。',
     },
   },
