@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { useLogFormatters } from '../../hooks/useLogFormatters';
-import type { EntryGroup } from '../../state/log/logDays';
+import { type EntryGroup, isNewBest } from '../../state/log/logDays';
 import { AppPressable } from '../common/AppPressable';
 import { RowSummary } from './RowSummary';
 import { RowTag } from './RowTag';
@@ -35,7 +35,7 @@ export const GroupRow = memo(function GroupRow({
   const title = getExerciseTitle(group.exerciseId);
   const description = describeSession(group.minutes, onlyEntry?.note);
   const countLabel = onlyEntry ? undefined : t('log.sessionCount', { count: group.entries.length });
-  const bestLabel = group.isNewBest ? t('log.newBest') : undefined;
+  const bestLabel = isNewBest(group) ? t('log.newBest') : undefined;
   const bpmLabel = t('log.bpm', { bpm: group.maxBpm });
 
   function handlePress(): void {

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
-import type { EntryGroup } from '../../state/log/logDays';
+import { type EntryGroup, getRecentBpms } from '../../state/log/logDays';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
 import { Quantity } from './Quantity';
@@ -31,7 +31,7 @@ export function TrendButton({ group, exerciseTitle }: TrendButtonProps): ReactEl
     >
       <View style={isLargeText ? styles.wideTrend : styles.trend}>
         <Quantity value={group.maxBpm} unit={t('log.bpmUnit')} variant="numeral" />
-        {group.recentBpms.length > 1 && <Sparkline bpms={group.recentBpms} />}
+        {group.previous && <Sparkline bpms={getRecentBpms(group)} />}
       </View>
       <Icon name="chevron-forward" size={14} color="textMuted" />
     </AppPressable>

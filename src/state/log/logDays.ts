@@ -11,16 +11,16 @@ export interface EntryGroup {
   entries: LogEntry[];
   maxBpm: number;
   minutes: number;
-  /** The `maxBpm` of the exercise's last groups, oldest first, ending with this group's. */
-  recentBpms: number[];
-  /** True when the exercise has earlier groups and `maxBpm` exceeds them all. */
-  isNewBest: boolean;
+  /** The exercise's group on its previous practice day. */
+  previous: EntryGroup | undefined;
+  /** The exercise's highest tempo up to and including `date`. */
+  bestBpm: number;
 }
 
 export interface LogDay {
   date: LocalDate;
   minutes: number;
-  /** The most recently logged exercise comes first. */
+  /** Newest first, by each group's first entry. */
   groups: EntryGroup[];
 }
 
@@ -34,58 +34,69 @@ function groupEntriesByDate(entries: readonly LogEntry[]): Map<LocalDate, LogEnt
   return entriesByDate;
 }
 
-/** Compares ISO 8601 strings. `localeCompare` would call into the platform on Hermes. */
-function compareNewestFirst(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? 1 : -1;
+/** `localeCompare` would call into the platform on Hermes, and ISO 8601 strings do not need it. */
+function compareByCreation(left: LogEntry, right: LogEntry): number {
+  if (left.createdAt === right.createdAt) return 0;
+  return left.createdAt < right.createdAt ? -1 : 1;
 }
 
-function createLogDay(date: LocalDate, entries: LogEntry[]): LogDay {
-  const groupsByExerciseId = new Map<string, EntryGroup>();
-  let minutes = 0;
-  entries.sort((left, right) => compareNewestFirst(left.createdAt, right.createdAt));
-
-  for (const entry of entries) {
-    const { exerciseId } = entry;
-    const group = groupsByExerciseId.get(exerciseId) ?? {
-      date,
-      exerciseId,
-      entries: [],
-      maxBpm: 0,
-      minutes: 0,
-      recentBpms: [],
-      isNewBest: false,
-    };
-    group.entries.push(entry);
-    group.maxBpm = Math.max(group.maxBpm, entry.maxBpm);
-    group.minutes += entry.minutes;
-    groupsByExerciseId.set(exerciseId, group);
-    minutes += entry.minutes;
-  }
-  return { date, minutes, groups: [...groupsByExerciseId.values()] };
-}
-
-/** Sets `recentBpms` and `isNewBest`, which depend on earlier days. `days` is newest first. */
-function assignTrends(days: readonly LogDay[]): void {
-  const historiesByExerciseId = new Map<string, { bpms: number[]; bestBpm: number }>();
-  for (const day of [...days].reverse()) {
-    for (const group of day.groups) {
-      const { exerciseId, maxBpm } = group;
-      const history = historiesByExerciseId.get(exerciseId) ?? { bpms: [], bestBpm: maxBpm };
-      history.bpms.push(maxBpm);
-      group.recentBpms = history.bpms.slice(-MAX_RECENT_BPM_COUNT);
-      group.isNewBest = maxBpm > history.bestBpm;
-      if (group.isNewBest) history.bestBpm = maxBpm;
-      historiesByExerciseId.set(exerciseId, history);
+/** Call it for the oldest day first: it reads and updates `latestGroups`, keyed by exercise id. */
+function createLogDay(
+  date: LocalDate,
+  entries: LogEntry[],
+  latestGroups: Map<string, EntryGroup>,
+): LogDay {
+  const day: LogDay = { date, minutes: 0, groups: [] };
+  for (const entry of entries.sort(compareByCreation)) {
+    const { exerciseId, maxBpm, minutes } = entry;
+    const latest = latestGroups.get(exerciseId);
+    const bestBpm = Math.max(latest?.bestBpm ?? 0, maxBpm);
+    day.minutes += minutes;
+    if (latest?.date === date) {
+      latest.entries.unshift(entry);
+      latest.maxBpm = Math.max(latest.maxBpm, maxBpm);
+      latest.minutes += minutes;
+      latest.bestBpm = bestBpm;
+    } else {
+      const group = {
+        date,
+        exerciseId,
+        entries: [entry],
+        maxBpm,
+        minutes,
+        previous: latest,
+        bestBpm,
+      };
+      latestGroups.set(exerciseId, group);
+      day.groups.push(group);
     }
   }
+  day.groups.reverse();
+  return day;
 }
 
 /** Returns the days that have entries, newest first. */
 export function groupLogByDay(entries: readonly LogEntry[]): LogDay[] {
-  const days = [...groupEntriesByDate(entries)]
-    .map(([date, dateEntries]) => createLogDay(date, dateEntries))
-    .sort((left, right) => compareNewestFirst(left.date, right.date));
-  assignTrends(days);
-  return days;
+  const entriesByDate = groupEntriesByDate(entries);
+  const latestGroups = new Map<string, EntryGroup>();
+  return [...entriesByDate.keys()]
+    .sort()
+    .map((date) => createLogDay(date, entriesByDate.get(date) ?? [], latestGroups))
+    .reverse();
+}
+
+/** An exercise's first day has no earlier best to exceed. */
+export function isNewBest({ maxBpm, previous }: EntryGroup): boolean {
+  return previous !== undefined && maxBpm > previous.bestBpm;
+}
+
+/** Returns the tempos of the exercise's last practice days, oldest first, ending with `lastGroup`. */
+export function getRecentBpms(lastGroup: EntryGroup): number[] {
+  const bpms: number[] = [];
+  let group: EntryGroup | undefined = lastGroup;
+  while (group && bpms.length < MAX_RECENT_BPM_COUNT) {
+    bpms.unshift(group.maxBpm);
+    group = group.previous;
+  }
+  return bpms;
 }

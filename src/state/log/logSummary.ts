@@ -27,16 +27,20 @@ export function getWeekMinutes(
  * today ends. `days` is newest first.
  */
 export function countStreakDays(days: readonly LogDay[], today: LocalDate): number {
-  let streakDayCount = 0;
-  let laterDate = today;
-  for (const { date } of days) {
-    // An entry can be dated after `today` when the device has moved to an earlier time zone.
-    if (date > today) continue;
-    if (date < addLocalDays(laterDate, -1)) break;
-    streakDayCount++;
-    laterDate = date;
+  // An entry can be dated after `today` when the device has moved to an earlier time zone.
+  const pastDays = days.filter((day) => day.date <= today);
+  const lastDate = pastDays[0]?.date === today ? today : addLocalDays(today, -1);
+
+  // The streak is the prefix in which the day at each index is `index` days before `lastDate`.
+  // A binary search finds its end with few date calculations, which are slow without a JIT.
+  let lowIndex = 0;
+  let highIndex = pastDays.length;
+  while (lowIndex < highIndex) {
+    const index = Math.floor((lowIndex + highIndex) / 2);
+    if (pastDays[index]?.date === addLocalDays(lastDate, -index)) lowIndex = index + 1;
+    else highIndex = index;
   }
-  return streakDayCount;
+  return lowIndex;
 }
 
 /** Returns each logged exercise's id once, the most recently practised first. */
