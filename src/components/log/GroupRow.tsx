@@ -58,6 +58,7 @@ export const GroupRow = memo(function GroupRow({
           tile={getExerciseTile(group.exerciseId)}
           title={title}
           description={description}
+          maxDescriptionLineCount={2}
         >
           {countLabel !== undefined && (
             <RowTag

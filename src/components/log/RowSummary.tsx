@@ -10,12 +10,19 @@ interface RowSummaryProps {
   title: string;
   tile?: IconName | number;
   description?: string;
+  maxDescriptionLineCount?: number;
   /** Tags that follow the description, on its line where they fit. */
   children?: ReactNode;
 }
 
 /** The text of a log row. Its title is smaller than a ListRow's, to leave room for the tempo. */
-export function RowSummary({ title, tile, description, children }: RowSummaryProps): ReactElement {
+export function RowSummary({
+  title,
+  tile,
+  description,
+  maxDescriptionLineCount,
+  children,
+}: RowSummaryProps): ReactElement {
   const { hasRowTiles } = useLogLayout();
 
   return (
@@ -25,7 +32,12 @@ export function RowSummary({ title, tile, description, children }: RowSummaryPro
         <AppText variant="label">{title}</AppText>
         <View style={styles.details}>
           {description !== undefined && (
-            <AppText variant="caption" color="textMuted" style={styles.description}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={maxDescriptionLineCount}
+              style={styles.description}
+            >
               {description}
             </AppText>
           )}

@@ -4,7 +4,7 @@ export const log: Translation<'log'> = {
   title: '練習記録',
   addEntry: '練習を記録',
   empty: 'エクササイズのカードから、最初の練習を記録しましょう。',
-  emptyDescription: '最高テンポや練習時間、連続日数をここで振り返れます。',
+  emptyDescription: 'テンポの伸びと練習時間を振り返れます。',
   openPractice: 'パッド練習を開く',
   unknownExercise: '不明なエクササイズ（{{exerciseId}}）',
   bpmUnit: 'BPM',
