@@ -10,6 +10,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', workers: 1, timeout: 900_000 },
+  ],
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },

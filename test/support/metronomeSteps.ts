@@ -10,7 +10,7 @@ export async function typeTempo(text: string) {
 
 export function tapTempoAt(timesMs: number[]) {
   for (const timestamp of timesMs) {
-    fireEvent(screen.getByRole('button', { name: 'Tap tempo' }), 'pressIn', {
+    fireEvent(screen.getByRole('button', { name: 'Tap tempo' }), 'startShouldSetResponderCapture', {
       nativeEvent: { timestamp },
     });
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isSubdivisionTooDense } from '../../rhythm/grid';
 import { useAppSelector } from '../../state/hooks';
 import { selectMetronome } from '../../state/slices/metronomeSlice';
 import { selectDisplayBpm } from '../../state/slices/playbackSlice';
@@ -37,6 +38,9 @@ export function BeatCard({ width, rowHeight }: BeatCardProps): ReactElement {
       <BeatIndicator width={innerWidth} rowHeight={rowHeight} />
       <AppPressable
         aria-label={t('home.meter', { meterText })}
+        accessibilityHint={
+          isSubdivisionTooDense(metronome, bpm) ? t('notation.tooDense') : undefined
+        }
         onPress={() => navigation.navigate('Meter')}
         style={styles.meterRow}
       >

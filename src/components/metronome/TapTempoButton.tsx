@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { addTap, getTappedBpm } from '../../rhythm/tapTempo';
@@ -22,11 +22,17 @@ export function TapTempoButton(): ReactElement {
     if (bpm !== null) dispatch(setBpm(bpm));
   }
 
+  // Unlike `onPressIn`, this also runs for a second finger that lands before the first has lifted.
+  function handleTouchDown({ nativeEvent }: GestureResponderEvent): boolean {
+    // A busy JS thread does not delay the touch's own timestamp.
+    recordTap(nativeEvent.timestamp);
+    return false;
+  }
+
   return (
     <AppPressable
       aria-label={t('home.tapTempo')}
-      // A busy JS thread does not delay a touch's own timestamp. A key press has none.
-      onPressIn={({ nativeEvent }) => recordTap(nativeEvent.timestamp || performance.now())}
+      onStartShouldSetResponderCapture={handleTouchDown}
       // A screen reader activates the button without a touch.
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => recordTap(performance.now())}

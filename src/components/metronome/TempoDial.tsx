@@ -37,47 +37,47 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
   const hasChevrons = size >= MIN_SIZE_WITH_CHEVRONS;
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ width: size, height: size }}>
-        <DialFace bpm={bpm} size={size} />
-        <View style={styles.content}>
-          <View style={styles.upperHalf}>
-            {hasChevrons && <Icon name="chevron-up" size={16} color="textMuted" />}
-            {feltTempo && (
-              <DialCaption
-                dialSize={size}
-                note={feltTempo.noteValue}
-                text={`= ${formatBpm(feltTempo.bpm)}`}
-              />
-            )}
-          </View>
-          <Adjustable
-            name={t('common.tempo')}
-            valueText={`${bpmText} BPM`}
-            onStep={onStep}
-            onActivate={openKeypad}
-          >
-            <NumberInput
-              ref={inputRef}
-              name={t('common.tempo')}
-              valueText={bpmText}
-              range={BPM_RANGE}
-              onCommit={(typedBpm) => dispatch(setBpm(typedBpm))}
-              style={[
-                styles.input,
-                { fontSize, width: size * 0.74, height: size * 0.47, marginVertical: size * -0.05 },
-              ]}
+    <View style={{ width: size, height: size }}>
+      <DialFace bpm={bpm} size={size} />
+      <View style={styles.content}>
+        <View style={styles.upperHalf}>
+          {hasChevrons && <Icon name="chevron-up" size={16} color="textMuted" />}
+          {feltTempo && (
+            <DialCaption
+              dialSize={size}
+              note={feltTempo.noteValue}
+              text={`= ${formatBpm(feltTempo.bpm)}`}
             />
-          </Adjustable>
-          <View style={styles.lowerHalf}>
-            <TempoCaption dialSize={size} />
-            {hasChevrons && <Icon name="chevron-down" size={16} color="textMuted" />}
-          </View>
+          )}
         </View>
-        {/* Takes the touches, so that a drag on the number does not focus the field. */}
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <Adjustable
+          name={t('common.tempo')}
+          valueText={`${bpmText} BPM`}
+          onStep={onStep}
+          onActivate={openKeypad}
+        >
+          <NumberInput
+            ref={inputRef}
+            name={t('common.tempo')}
+            valueText={bpmText}
+            range={BPM_RANGE}
+            onCommit={(typedBpm) => dispatch(setBpm(typedBpm))}
+            style={[
+              styles.input,
+              { fontSize, width: size * 0.74, height: size * 0.47, marginVertical: size * -0.05 },
+            ]}
+          />
+        </Adjustable>
+        <View style={styles.lowerHalf}>
+          <TempoCaption dialSize={size} />
+          {hasChevrons && <Icon name="chevron-down" size={16} color="textMuted" />}
+        </View>
       </View>
-    </GestureDetector>
+      {/* Takes the touches, so that a drag on the number does not focus the field. */}
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+    </View>
   );
 }
 
