@@ -18,7 +18,6 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
   return (
     <View
       style={[
-        styles.segment,
         { backgroundColor: colors.surface },
         isFirst && styles.first,
         isLast && [styles.last, shadowStyle],
@@ -30,7 +29,6 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 const styles = StyleSheet.create({
-  segment: { overflow: 'hidden' },
   first: {
     paddingTop: SPACING.xs,
     borderTopLeftRadius: RADIUS.card,

@@ -13,7 +13,6 @@ import { Icon } from '../common/Icon';
 import { Quantity } from './Quantity';
 import { RowSummary } from './RowSummary';
 import { RowTag } from './RowTag';
-import { SwipeableEntry } from './SwipeableEntry';
 
 interface EntryRowProps {
   entry: LogEntry;
@@ -46,21 +45,19 @@ export const EntryRow = memo(function EntryRow({
   ];
 
   return (
-    <SwipeableEntry entry={entry}>
-      <AppPressable
-        aria-label={[title, bpmLabel, description, bestLabel].filter(Boolean).join(', ')}
-        accessibilityHint={t('log.editHint')}
-        onPress={() => navigation.navigate('LogEntry', { entryId: entry.id })}
-        style={[styles.row, isNested && nestedStyle]}
-      >
-        <RowSummary title={title} description={description}>
-          {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
-          {isLargeText && <View style={styles.tempoLine}>{tempo}</View>}
-        </RowSummary>
-        {!isLargeText && tempo}
-        <Icon name="chevron-forward" size={14} color="textMuted" />
-      </AppPressable>
-    </SwipeableEntry>
+    <AppPressable
+      aria-label={[title, bpmLabel, description, bestLabel].filter(Boolean).join(', ')}
+      accessibilityHint={t('log.editHint')}
+      onPress={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+      style={[styles.row, isNested && nestedStyle]}
+    >
+      <RowSummary title={title} description={description}>
+        {bestLabel !== undefined && <RowTag icon="trophy" label={bestLabel} color="downbeat" />}
+        {isLargeText && <View style={styles.tempoLine}>{tempo}</View>}
+      </RowSummary>
+      {!isLargeText && tempo}
+      <Icon name="chevron-forward" size={14} color="textMuted" />
+    </AppPressable>
   );
 });
 

@@ -9,7 +9,6 @@ import { type EntryGroup, isNewBest } from '../../state/log/logDays';
 import { AppPressable } from '../common/AppPressable';
 import { RowSummary } from './RowSummary';
 import { RowTag } from './RowTag';
-import { SwipeableEntry } from './SwipeableEntry';
 import { TrendButton } from './TrendButton';
 import { getExerciseTile } from './getExerciseTile';
 
@@ -43,7 +42,7 @@ export const GroupRow = memo(function GroupRow({
     else onExpandedKeyChange(isExpanded ? null : rowKey);
   }
 
-  const row = (
+  return (
     <View style={isLargeText ? styles.stackedRow : styles.row}>
       <AppPressable
         aria-label={[title, bpmLabel, description, countLabel, bestLabel]
@@ -73,8 +72,6 @@ export const GroupRow = memo(function GroupRow({
       <TrendButton group={group} exerciseTitle={title} />
     </View>
   );
-
-  return onlyEntry ? <SwipeableEntry entry={onlyEntry}>{row}</SwipeableEntry> : row;
 });
 
 const styles = StyleSheet.create({
