@@ -2,14 +2,21 @@ import { expect, type Page, test } from '@playwright/test';
 import { createSampleData } from '../../dev/sampleData/createSampleData';
 import { createLogEntry } from '../fixtures/userData';
 import { openApp } from './support/openApp';
+import { recordErrors } from './support/recordErrors';
 
 async function openLogTab(page: Page, seed?: Parameters<typeof openApp>[1]) {
   await openApp(page, seed);
   await page.getByRole('tab', { name: 'Log' }).click();
 }
 
+/** Waits for the end of the slide, since a click on a moving control can miss it. */
+async function openSheet(page: Page, buttonName: string) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
+}
+
 async function openNewEntry(page: Page) {
-  await page.getByRole('button', { name: 'Log session' }).click();
+  await openSheet(page, 'Log session');
   await page.getByRole('radio', { name: 'Single Stroke Roll' }).click();
 }
 
@@ -34,13 +41,13 @@ for (const [localTime, timezoneId, now] of [
       await saveButton.click();
       await expect(page.getByRole('dialog')).toBeHidden();
 
-      await page.getByRole('button', { name: 'Single Stroke Roll, 140 BPM' }).click();
+      await openSheet(page, 'Single Stroke Roll, 140 BPM');
       await bpmField.fill('150');
       await saveButton.click();
       await expect(page.getByRole('dialog')).toBeHidden();
       await expect(page.getByRole('button', { name: 'Show progress' })).toContainText('150');
 
-      await page.getByRole('button', { name: 'Single Stroke Roll, 150 BPM' }).click();
+      await openSheet(page, 'Single Stroke Roll, 150 BPM');
       await page.getByRole('button', { name: 'Next day' }).click();
       await saveButton.click();
       await expect(page.getByText('The date cannot be in the future.')).toBeVisible();
@@ -97,12 +104,12 @@ for (const [pointCount, logEntryCount] of [
   [2500, 20_000],
 ]) {
   test(`a chart of ${pointCount} practice days logs no console error`, async ({ page }) => {
+    const errors = recordErrors(page);
     await openLogTab(page, createSampleData({ language: 'en', logEntryCount }));
 
     await page.getByRole('button', { name: 'Show progress' }).first().click();
 
     await expect(page.getByRole('img', { name: 'Chart of' })).toBeVisible();
-    const messages = await page.consoleMessages();
-    expect(messages.filter((message) => message.type() === 'error').map(String)).toEqual([]);
+    expect(errors).toEqual([]);
   });
 }
