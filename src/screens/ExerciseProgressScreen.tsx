@@ -14,6 +14,7 @@ import { TempoCard } from '../components/log/TempoCard';
 import { SPACING } from '../constants/theme';
 import { findExercise } from '../data/exerciseLibrary';
 import { useLogFormatters } from '../hooks/useLogFormatters';
+import { useLogLayout } from '../hooks/useLogLayout';
 import { useToday } from '../hooks/useToday';
 import { useAppSelector } from '../state/hooks';
 import { selectExerciseGroups } from '../state/log/logSelectors';
@@ -28,6 +29,7 @@ export function ExerciseProgressScreen({
   const { exerciseId } = route.params;
   const { t } = useTranslation();
   const { formatDay, getExerciseTitle } = useLogFormatters();
+  const { overviewWidth } = useLogLayout();
   const today = useToday();
   const groups = useAppSelector((state) => selectExerciseGroups(state, exerciseId));
   const bestBpm = useAppSelector((state) => selectPersonalBest(state, exerciseId));
@@ -66,7 +68,7 @@ export function ExerciseProgressScreen({
         bestBpm !== null && (
           <View style={styles.overview}>
             <ExerciseTotalsCard groups={groups} bestBpm={bestBpm} />
-            <TempoCard groups={groups} today={today} />
+            <TempoCard groups={groups} today={today} width={overviewWidth} />
             {actions}
           </View>
         )

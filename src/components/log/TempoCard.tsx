@@ -23,9 +23,11 @@ interface TempoCardProps {
   /** One exercise's groups, newest first. */
   groups: EntryGroup[];
   today: LocalDate;
+  /** The width that the card's parent gives it. */
+  width: number;
 }
 
-export function TempoCard({ groups, today }: TempoCardProps): ReactElement {
+export function TempoCard({ groups, today, width }: TempoCardProps): ReactElement {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('all');
   const points = getChartPoints(filterByPeriod(groups, period, today));
@@ -34,7 +36,7 @@ export function TempoCard({ groups, today }: TempoCardProps): ReactElement {
   return (
     <Card>
       {points.length > 0 ? (
-        <TempoTrend points={points} today={today} />
+        <TempoTrend points={points} today={today} cardWidth={width} />
       ) : (
         <EmptyState icon="calendar-outline" message={t('log.progress.emptyPeriod')} />
       )}

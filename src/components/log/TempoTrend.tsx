@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useLogFormatters } from '../../hooks/useLogFormatters';
-import { useLogLayout } from '../../hooks/useLogLayout';
 import type { ChartPoint } from '../../state/log/chartPoints';
 import { getItemAt } from '../../utils/getItemAt';
 import type { LocalDate } from '../../utils/localDate';
@@ -16,13 +15,13 @@ interface TempoTrendProps {
   /** At least one point, oldest first. */
   points: ChartPoint[];
   today: LocalDate;
+  cardWidth: number;
 }
 
 /** The chart with its gain and a readout of the tapped point, which is the last one at first. */
-export function TempoTrend({ points, today }: TempoTrendProps): ReactElement {
+export function TempoTrend({ points, today, cardWidth }: TempoTrendProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { overviewWidth } = useLogLayout();
   const { formatDay } = useLogFormatters();
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const lastPoint = getItemAt(points, -1);
@@ -53,7 +52,7 @@ export function TempoTrend({ points, today }: TempoTrendProps): ReactElement {
       <View style={styles.chart}>
         <TempoChart
           points={points}
-          width={overviewWidth - 2 * SPACING.xs}
+          width={cardWidth - 2 * SPACING.xs}
           selectedIndex={points.indexOf(selectedPoint)}
           onSelect={(point) => setSelectedDate(point.date)}
         />
