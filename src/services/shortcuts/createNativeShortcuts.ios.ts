@@ -1,27 +1,43 @@
 import { intentsModule } from '../../../modules/intents';
+import type { Unsubscribe } from '../../types/subscription';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { logNativeFailure } from '../../utils/logNativeFailure';
-import type { Shortcuts } from './Shortcuts';
+import type { ShortcutHandlers, Shortcuts } from './Shortcuts';
 import { runShortcutCommand } from './runShortcutCommand';
+import { scheduleAfterSiriDismissal } from './scheduleAfterSiriDismissal';
 import { subscribeToLinks } from './subscribeToLinks';
 
 /** Each name uses one of Siri's 1,000 phrases. See KizamiShortcuts.swift for the others. */
 const MAX_SIRI_PRESET_COUNT = 200;
 
+function subscribeToIntents(handlers: ShortcutHandlers): Unsubscribe {
+  let cancelPendingStart: Unsubscribe | null = null;
+
+  const subscription = intentsModule.addListener('onCommand', ({ requestId, command }) => {
+    if (command.type === 'start' || command.type === 'stop') cancelPendingStart?.();
+    if (command.type === 'start') {
+      // Siri would interrupt playback that starts before the intent has completed.
+      intentsModule.sendReply(requestId, true, '');
+      cancelPendingStart = scheduleAfterSiriDismissal(() => runShortcutCommand(command, handlers));
+    } else {
+      const { isSuccess, message } = runShortcutCommand(command, handlers);
+      intentsModule.sendReply(requestId, isSuccess, message);
+    }
+  });
+
+  return () => {
+    cancelPendingStart?.();
+    subscription.remove();
+  };
+}
+
 export function createNativeShortcuts(): Shortcuts {
   return {
-    subscribe(handlers) {
-      const unsubscribeFromLinks = subscribeToLinks((command) => {
-        runShortcutCommand(command, handlers);
-      });
-      const intentSubscription = intentsModule.addListener('onCommand', (request) => {
-        const { isSuccess, message } = runShortcutCommand(request.command, handlers);
-        intentsModule.sendReply(request.requestId, isSuccess, message);
-      });
-      return () => {
-        unsubscribeFromLinks();
-        intentSubscription.remove();
-      };
-    },
+    subscribe: (handlers) =>
+      combineSubscriptions([
+        subscribeToLinks((command) => runShortcutCommand(command, handlers)),
+        subscribeToIntents(handlers),
+      ]),
     setPresetNames(names) {
       intentsModule.setPresetNames(names.slice(0, MAX_SIRI_PRESET_COUNT)).catch(logNativeFailure);
     },
