@@ -1,10 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { addUserInteractionListener } from 'expo-widgets';
 import { i18n } from '../../../src/i18n';
-import {
-  createNativeAudioSession,
-  createNativeAudioSession as createAndroidSession,
-} from '../../../src/services/audioSession/createNativeAudioSession';
+import { createNativeAudioSession as createAndroidSession } from '../../../src/services/audioSession/createNativeAudioSession.android';
 import { createNativeAudioSession as createIosSession } from '../../../src/services/audioSession/createNativeAudioSession.ios';
 import {
   audioSessionModule,
@@ -26,33 +23,38 @@ const listener = jest.fn();
 
 beforeEach(resetNativeModules);
 
-test('starts monitoring when the session begins', () => {
-  createNativeAudioSession().beginSession();
+describe.each([
+  ['iOS', createIosSession],
+  ['Android', createAndroidSession],
+])('monitoring on %s', (_platform, createNativeAudioSession) => {
+  test('starts monitoring when the session begins', () => {
+    createNativeAudioSession().beginSession();
 
-  expect(audioSessionModule.startMonitoring).toHaveBeenCalledTimes(1);
-});
+    expect(audioSessionModule.startMonitoring).toHaveBeenCalledTimes(1);
+  });
 
-test('stops monitoring when the session ends', () => {
-  createNativeAudioSession().endSession();
+  test('stops monitoring when the session ends', () => {
+    createNativeAudioSession().endSession();
 
-  expect(audioSessionModule.stopMonitoring).toHaveBeenCalledTimes(1);
-});
+    expect(audioSessionModule.stopMonitoring).toHaveBeenCalledTimes(1);
+  });
 
-test.each(['interruption', 'outputChange', 'mediaServicesReset'])('reports %s', (reason) => {
-  createNativeAudioSession().subscribe(listener);
+  test.each(['interruption', 'outputChange', 'mediaServicesReset'])('reports %s', (reason) => {
+    createNativeAudioSession().subscribe(listener);
 
-  audioSessionModule.emit('onStop', { reason });
+    audioSessionModule.emit('onStop', { reason });
 
-  expect(listener.mock.calls).toEqual([[reason]]);
-});
+    expect(listener.mock.calls).toEqual([[reason]]);
+  });
 
-test('reports nothing after unsubscribing', () => {
-  createNativeAudioSession().subscribe(listener)();
+  test('reports nothing after unsubscribing', () => {
+    createNativeAudioSession().subscribe(listener)();
 
-  audioSessionModule.emit('onStop', { reason: 'interruption' });
-  playbackServiceModule.emit('onStopRequest');
+    audioSessionModule.emit('onStop', { reason: 'interruption' });
+    playbackServiceModule.emit('onStopRequest');
 
-  expect(listener).not.toHaveBeenCalled();
+    expect(listener).not.toHaveBeenCalled();
+  });
 });
 
 describe('iOS', () => {

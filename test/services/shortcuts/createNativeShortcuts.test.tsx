@@ -2,10 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { speak } from 'expo-speech';
 import { Linking } from 'react-native';
 import { i18n } from '../../../src/i18n';
-import {
-  createNativeShortcuts,
-  createNativeShortcuts as createAndroidShortcuts,
-} from '../../../src/services/shortcuts/createNativeShortcuts';
+import { createNativeShortcuts as createAndroidShortcuts } from '../../../src/services/shortcuts/createNativeShortcuts.android';
 import { createNativeShortcuts as createIosShortcuts } from '../../../src/services/shortcuts/createNativeShortcuts.ios';
 import {
   intentsModule,
@@ -40,7 +37,10 @@ beforeEach(async () => {
   jest.mocked(Linking.addEventListener).mockReturnValue({ remove: jest.fn() });
 });
 
-describe('links', () => {
+describe.each([
+  ['iOS', createIosShortcuts],
+  ['Android', createAndroidShortcuts],
+])('links on %s', (_platform, createNativeShortcuts) => {
   test('runs the link that launched the app', async () => {
     jest.mocked(Linking.getInitialURL).mockResolvedValue('kizami://start?bpm=96');
 
