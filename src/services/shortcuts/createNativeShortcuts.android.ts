@@ -1,4 +1,5 @@
 import { speak } from 'expo-speech';
+import { Linking } from 'react-native';
 import { launcherShortcutsModule } from '../../../modules/launcher-shortcuts';
 import type { LauncherShortcut } from '../../../modules/launcher-shortcuts';
 import { i18n } from '../../i18n';
@@ -30,7 +31,7 @@ export function createNativeShortcuts(): Shortcuts {
   return {
     subscribe(handlers) {
       // Launcher shortcuts and App Actions both arrive as links. The assistant takes no reply.
-      const unsubscribeFromLinks = subscribeToLinks((command) => {
+      const unsubscribeFromLinks = subscribeToLinks(Linking.getInitialURL(), (command) => {
         const { isSuccess, message } = runShortcutCommand(command, handlers);
         if (!isSuccess) speak(message, { language: i18n.language });
       });

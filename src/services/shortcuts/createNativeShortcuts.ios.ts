@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { intentsModule } from '../../../modules/intents';
 import type { Unsubscribe } from '../../types/subscription';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
@@ -32,10 +33,19 @@ function subscribeToIntents(handlers: ShortcutHandlers): Unsubscribe {
 }
 
 export function createNativeShortcuts(): Shortcuts {
+  let isLaunchUrlConsumed = false;
+
+  // When iOS reconnects a discarded scene, the app mounts again with the same initial URL.
+  async function consumeLaunchUrl(): Promise<string | null> {
+    if (isLaunchUrlConsumed) return null;
+    isLaunchUrlConsumed = true;
+    return Linking.getInitialURL();
+  }
+
   return {
     subscribe: (handlers) =>
       combineSubscriptions([
-        subscribeToLinks((command) => runShortcutCommand(command, handlers)),
+        subscribeToLinks(consumeLaunchUrl(), (command) => runShortcutCommand(command, handlers)),
         subscribeToIntents(handlers),
       ]),
     setPresetNames(names) {

@@ -4,8 +4,11 @@ import { logNativeFailure } from '../../utils/logNativeFailure';
 import type { ShortcutCommand } from './ShortcutCommand';
 import { parseShortcutLink } from './parseShortcutLink';
 
-/** Reports the command of the link that launched the app, and of each later link. */
-export function subscribeToLinks(listener: (command: ShortcutCommand) => void): Unsubscribe {
+/** Reports the command of `launchUrl`, and of each link that is opened later. */
+export function subscribeToLinks(
+  launchUrl: Promise<string | null>,
+  listener: (command: ShortcutCommand) => void,
+): Unsubscribe {
   let isSubscribed = true;
 
   function handleLink(url: string | null): void {
@@ -14,7 +17,7 @@ export function subscribeToLinks(listener: (command: ShortcutCommand) => void): 
   }
 
   const subscription = Linking.addEventListener('url', ({ url }) => handleLink(url));
-  Linking.getInitialURL().then(handleLink).catch(logNativeFailure);
+  launchUrl.then(handleLink).catch(logNativeFailure);
 
   return () => {
     isSubscribed = false;

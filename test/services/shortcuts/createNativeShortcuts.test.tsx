@@ -76,6 +76,19 @@ describe.each([
 });
 
 describe('iOS', () => {
+  test('does not repeat the launch link when the app mounts again', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('kizami://start');
+    const shortcuts = createIosShortcuts();
+    unsubscribe = shortcuts.subscribe(handlers);
+    await flushPromises();
+    unsubscribe();
+
+    unsubscribe = shortcuts.subscribe(handlers);
+    await flushPromises();
+
+    expect(handlers.start).toHaveBeenCalledTimes(1);
+  });
+
   test.each([
     [{ type: 'stop' }, ['a', true, 'Stopped']],
     [{ type: 'openPreset', name: 'Samba' }, ['a', false, 'No such preset']],
@@ -103,6 +116,17 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  test('runs the launch link of a second activity in the same process', async () => {
+    const shortcuts = createAndroidShortcuts();
+    shortcuts.subscribe(handlers)();
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('kizami://start');
+
+    unsubscribe = shortcuts.subscribe(handlers);
+    await flushPromises();
+
+    expect(handlers.start).toHaveBeenCalledTimes(1);
+  });
+
   test("speaks a failure in the app's language", () => {
     unsubscribe = createAndroidShortcuts().subscribe(handlers);
 
