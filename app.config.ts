@@ -64,6 +64,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-monochrome.png',
     },
     blockedPermissions: [
+      // With it, expo-audio's setAudioModeAsync turns on the speakerphone for calls at each launch.
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.WRITE_EXTERNAL_STORAGE',
