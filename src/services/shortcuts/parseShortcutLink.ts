@@ -8,7 +8,7 @@ const REJECT_LINK: ShortcutCommand = { type: 'rejectLink' };
 
 function parseStartQuery(query: string): ShortcutCommand {
   if (query === '') return { type: 'start' };
-  // A misspelt parameter is rejected too, because it would start at a tempo nobody asked for.
+  // A misspelt parameter is rejected too, because it would silently start at the stored tempo.
   const bpm = parseTypedInteger(new URLSearchParams(query).get('bpm') ?? '');
   return bpm === null ? REJECT_LINK : { type: 'start', bpm };
 }

@@ -20,7 +20,7 @@ export function createExpoAudioBackend(expo: ExpoApi): AudioBackend {
 
   return {
     async initialize() {
-      // A process that is killed while playing leaves its segments behind.
+      // Deletes the segment files of a process that was killed during playback.
       deleteDirectory(expo, streamsDirectoryUri);
       await expo.setAudioModeAsync(AUDIO_MODE);
     },
