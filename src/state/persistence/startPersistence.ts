@@ -102,6 +102,8 @@ export function startPersistence({
   }
 
   async function removeAllKeys(): Promise<void> {
+    // Removing a failed key through its area clears the failure, even if a later removal rejects.
+    for (const area of STORAGE_AREAS) await removeFailedKeys(area);
     for (const key of await storage.getAllKeys()) {
       if (key.startsWith(APP_KEY_PREFIX)) await storage.removeItem(key);
     }
@@ -112,6 +114,7 @@ export function startPersistence({
     if (!(await isFulfilled(removeAllKeys()))) {
       // Some keys may be gone. Writing them back keeps the device in step with the screen.
       for (const area of STORAGE_AREAS) bindings[area].markDirty();
+      await loadAllAreas();
       await saveAllAreas();
       return false;
     }

@@ -2,9 +2,10 @@ import { toggleFavorite } from '../../../src/state/slices/favoritesSlice';
 import { setBpm } from '../../../src/state/slices/metronomeSlice';
 import { startPlayback } from '../../../src/state/slices/playbackSlice';
 import { addPreset } from '../../../src/state/slices/presetsSlice';
+import { selectUnreadableAreas } from '../../../src/state/slices/storageSlice';
 import { createAppStore } from '../../../src/state/store';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
-import { createPreset, FORMAT_1_VALUES, PRESETS_KEY } from '../../fixtures/userData';
+import { createPreset, FORMAT_1_VALUES, PRESETS_KEY, SETTINGS_KEY } from '../../fixtures/userData';
 import { delayNextWrite, launchPersistence, loadState, settlePromises } from './launchPersistence';
 
 jest.useFakeTimers();
@@ -78,6 +79,20 @@ test('keeps the data in memory when storage rejects the reset', async () => {
 
   expect(await persistence.removeAllData()).toBe(false);
   expect(store.getState().log).toHaveLength(2);
+});
+
+test('clears the read failure of a key that was removed before a rejected removal', async () => {
+  const storage = createFakeStorage({ [PRESETS_KEY]: '{', [SETTINGS_KEY]: '{' });
+  const { store, persistence } = await launchPersistence(storage);
+  const { removeItem } = storage;
+  jest
+    .spyOn(storage, 'removeItem')
+    .mockImplementationOnce(removeItem)
+    .mockRejectedValueOnce(new Error('cannot remove'));
+
+  await persistence.removeAllData();
+
+  expect(selectUnreadableAreas(store.getState())).toEqual(['settings']);
 });
 
 test('writes back the removed keys when a later removal is rejected', async () => {
