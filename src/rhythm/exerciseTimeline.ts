@@ -16,7 +16,7 @@ function getClickState({ bpm, soundSet, volumes }: ExerciseSetup): MetronomeStat
   return { ...DEFAULT_METRONOME_STATE, bpm, soundSet, volumes };
 }
 
-/** No stroke sounds before `firstSeconds`. */
+/** Strokes before `firstSeconds` are omitted, except the grace strokes of a stroke that sounds. */
 function createTimelineFromClick(
   setup: ExerciseSetup,
   clickTimeline: MetronomeTimeline,
@@ -38,11 +38,13 @@ function createTimelineFromClick(
     const lastPassIndex = getPassIndex(endSeconds) + 1;
     for (let passIndex = getPassIndex(startSeconds); passIndex <= lastPassIndex; passIndex++) {
       const passSeconds = firstPassSeconds + passIndex * phraseSeconds;
-      for (const sound of phraseSounds) {
-        const seconds = passSeconds + sound.onsetSeconds;
-        if (isBefore(seconds, startSeconds)) continue;
+      for (const { sampleId, layer, gain, onsetSeconds, leadSeconds } of phraseSounds) {
+        const seconds = passSeconds + onsetSeconds;
         if (!isBefore(seconds, endSeconds)) break;
-        events.push({ ...sound, onsetSeconds: snapSeconds(seconds, firstSeconds) });
+        if (isBefore(seconds, startSeconds) || isBefore(seconds + leadSeconds, firstSeconds)) {
+          continue;
+        }
+        events.push({ sampleId, layer, gain, onsetSeconds: snapSeconds(seconds, firstSeconds) });
       }
     }
     return events;
@@ -62,7 +64,7 @@ function createTimelineFromClick(
     getSoundEvents: (startSeconds, endSeconds) =>
       sortByOnset([
         ...getClickEvents(startSeconds, endSeconds),
-        ...getStrokeEvents(Math.max(startSeconds, firstSeconds), endSeconds),
+        ...getStrokeEvents(startSeconds, endSeconds),
       ]),
     getBeats: clickTimeline.getBeats,
     getPosition: clickTimeline.getPosition,

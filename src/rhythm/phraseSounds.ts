@@ -3,6 +3,7 @@ import type { Hand, StrokeEvent, StrokeType } from '../types/exercise';
 import type { SoundEvent } from '../types/sound';
 import type { ExerciseSetup } from '../types/timeline';
 import { getOppositeHand } from '../utils/getOppositeHand';
+import { swapHands } from '../utils/swapHands';
 import { sortByOnset } from './sortByOnset';
 import { getBeatDurationSeconds } from './tempo';
 
@@ -28,9 +29,20 @@ const MIN_BOUNCE_COUNT = 3;
 /** The gain of a buzz at its end, relative to its start. */
 const BUZZ_END_GAIN = 0.5;
 
-function createHit(sampleType: StrokeType, hand: Hand, onsetSeconds: number): SoundEvent {
+interface PhraseSound extends SoundEvent {
+  /** The time from a grace stroke to its main stroke, and 0 for any other sound. */
+  leadSeconds: number;
+}
+
+function createHit(sampleType: StrokeType, hand: Hand, onsetSeconds: number): PhraseSound {
   const gain = STROKE_LAYER_GAIN * SAMPLE_GAINS[sampleType];
-  return { sampleId: `stroke-${sampleType}-${hand}`, layer: 'stroke', gain, onsetSeconds };
+  return {
+    sampleId: `stroke-${sampleType}-${hand}`,
+    layer: 'stroke',
+    gain,
+    onsetSeconds,
+    leadSeconds: 0,
+  };
 }
 
 function getMainSampleType({ type, accent }: StrokeEvent): StrokeType {
@@ -40,20 +52,23 @@ function getMainSampleType({ type, accent }: StrokeEvent): StrokeType {
 }
 
 /** `gapSeconds` is the time since the previous main stroke, which the grace strokes must fit in. */
-function getGraceHits(stroke: StrokeEvent, onsetSeconds: number, gapSeconds: number): SoundEvent[] {
+function getGraceHits(
+  stroke: StrokeEvent,
+  onsetSeconds: number,
+  gapSeconds: number,
+): PhraseSound[] {
   const { graceCount, hand } = stroke;
   const spacingSeconds = Math.min(GRACE_SPACING_SECONDS, gapSeconds / (graceCount + 1));
-  return Array.from({ length: graceCount }, (_, graceIndex) =>
-    createHit(
-      graceCount === 1 ? 'flam' : 'drag',
-      getOppositeHand(hand),
-      onsetSeconds - (graceCount - graceIndex) * spacingSeconds,
-    ),
-  );
+  const sampleType = graceCount === 1 ? 'flam' : 'drag';
+  return Array.from({ length: graceCount }, (_, graceIndex) => {
+    const leadSeconds = (graceCount - graceIndex) * spacingSeconds;
+    const hit = createHit(sampleType, getOppositeHand(hand), onsetSeconds - leadSeconds);
+    return { ...hit, leadSeconds };
+  });
 }
 
 /** Returns the bounces after the first, which is the main stroke. */
-function getLaterBounces(hand: Hand, onsetSeconds: number, durationSeconds: number): SoundEvent[] {
+function getLaterBounces(hand: Hand, onsetSeconds: number, durationSeconds: number): PhraseSound[] {
   const bounceCount = Math.max(
     MIN_BOUNCE_COUNT,
     Math.round(durationSeconds / BOUNCE_SPACING_SECONDS),
@@ -69,14 +84,12 @@ function getLaterBounces(hand: Hand, onsetSeconds: number, durationSeconds: numb
  * Returns the strokes of one pass, ordered by onset. Onsets count from tick 0, so the grace
  * strokes of the first note have negative ones.
  */
-export function getPhraseSounds({ exercise, bpm, isSwapped }: ExerciseSetup): SoundEvent[] {
+export function getPhraseSounds({ exercise, bpm, isSwapped }: ExerciseSetup): PhraseSound[] {
   const quarterSeconds = getBeatDurationSeconds(bpm, 4);
   const convertToSeconds = (ticks: number): number => (ticks / TICKS_PER_QUARTER) * quarterSeconds;
-  const strokes = exercise.events.map((stroke) =>
-    isSwapped ? { ...stroke, hand: getOppositeHand(stroke.hand) } : stroke,
-  );
+  const strokes = isSwapped ? swapHands(exercise.events) : exercise.events;
 
-  const sounds: SoundEvent[] = [];
+  const sounds: PhraseSound[] = [];
   // The phrase loops, so its last stroke precedes its first.
   let previousTick = (strokes.at(-1)?.tick ?? 0) - PHRASE_TICKS;
   for (const stroke of strokes) {

@@ -186,12 +186,20 @@ describe('an edit while playing', () => {
     expect(getOnsets(filterByLayer(timeline.getSoundEvents(0, 4), 'stroke'))).toEqual([2.75]);
   });
 
-  test('a grace stroke before the change time is not repeated', () => {
+  test('the stroke at the change time keeps its grace stroke', () => {
     const previous = createTimeline([FLAM]);
 
     const timeline = continueExerciseTimeline(previous, { ...previous.setup, isSwapped: true }, 4);
 
-    expect(getSampleIds(timeline.getSoundEvents(3, 5))).toEqual(['stroke-tap-L']);
+    expect(getSampleIds(timeline.getSoundEvents(3, 5))).toEqual(['stroke-flam-R', 'stroke-tap-L']);
+  });
+
+  test('a flam just before the change time is not repeated', () => {
+    const previous = createTimeline([{ ...FLAM, tick: 7440 }]);
+
+    const timeline = continueExerciseTimeline(previous, { ...previous.setup, bpm: 400 }, 4);
+
+    expect(timeline.getSoundEvents(3, 5)).toEqual([]);
   });
 });
 
@@ -245,9 +253,22 @@ describe('the exercise library', () => {
       fc.property(instantArbitrary, ({ timeline, seconds }) => {
         const continued = continueExerciseTimeline(timeline, timeline.setup, seconds);
 
-        expect(continued.getSoundEvents(seconds - 3, seconds + 3)).toHaveLength(
+        expect(continued.getSoundEvents(seconds, seconds + 3)).toHaveLength(
           timeline.getSoundEvents(seconds, seconds + 3).length,
         );
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('at most two grace strokes, and nothing else, precede the change time', () => {
+    fc.assert(
+      fc.property(instantArbitrary, ({ timeline, seconds }) => {
+        const continued = continueExerciseTimeline(timeline, timeline.setup, seconds);
+
+        const sampleIds = getSampleIds(continued.getSoundEvents(seconds - 3, seconds));
+
+        expect(sampleIds.join('')).toMatch(/^(stroke-(flam|drag)-[RL]){0,2}$/);
       }),
       { seed: 1 },
     );

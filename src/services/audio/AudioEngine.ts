@@ -12,7 +12,8 @@ export type AudioEngineEvent =
 
 /**
  * Returns the timeline that continues the sounding one from `changeSeconds`, on the same clock.
- * The engine calls it again with a later time when it has to retry the switch.
+ * Only grace strokes may precede that time. The engine calls the factory again, with a later time,
+ * when it has to retry the switch.
  */
 export type TimelineFactory = (changeSeconds: number) => Timeline;
 

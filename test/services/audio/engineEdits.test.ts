@@ -1,3 +1,4 @@
+import { continueExerciseTimeline } from '../../../src/rhythm/exerciseTimeline';
 import type { MetronomeOverrides } from '../../support/createMetronomeState';
 import {
   createSimulatedPhone,
@@ -5,7 +6,7 @@ import {
   NO_OPEN_RESOURCES,
 } from './support/createSimulatedPhone';
 import { type EditStatistics, measureEdits } from './support/measureEdits';
-import { createClickTimeline, createEdit } from './support/timelines';
+import { createClickTimeline, createEdit, createStrokeTimeline } from './support/timelines';
 
 /** Returns a phone whose clock reads 3 s. Each playlist after the first loads in `editLoadMs`. */
 async function createPlayingPhone(overrides: MetronomeOverrides = {}, editLoadMs = 50) {
@@ -57,6 +58,23 @@ test('a change waits for a beat of the primary layer', async () => {
   phone.advanceTime(2000);
 
   expect(createTimeline.mock.calls).toEqual([[4]]);
+});
+
+test.each([
+  ['flam', [4223, 4253]],
+  ['drag', [4190, 4220, 4250]],
+])('the %s on which an edit takes effect has its grace strokes', async (id, expectedTimesMs) => {
+  const phone = createSimulatedPhone();
+  const timeline = createStrokeTimeline(id, { bpm: 60 });
+  await phone.startPlayback(timeline);
+  phone.advanceTime(3250);
+
+  phone.engine.replaceTimeline((changeSeconds) =>
+    continueExerciseTimeline(timeline, { ...timeline.setup, bpm: 61 }, changeSeconds),
+  );
+  phone.advanceTime(1500);
+
+  expect(phone.getClickTimesMs().filter((timeMs) => timeMs > 4000)).toEqual(expectedTimesMs);
 });
 
 test('clock events carry the new timeline only after the switch', async () => {

@@ -5,6 +5,7 @@ import type { Cancel } from '../Runtime';
 import { chooseChangeSeconds } from './chooseChangeSeconds';
 import { createStream, type Stream, type StreamContext } from './createStream';
 import type { StreamTiming } from './createStreamClock';
+import { LEAD_IN_SECONDS } from './segmentSchedule';
 
 const DEBOUNCE_MS = 150;
 const TIMING_POLL_MS = 50;
@@ -14,7 +15,7 @@ const LOAD_BUDGET_STEP_SECONDS = 0.25;
 const MAX_LOAD_BUDGET_SECONDS = 1;
 const MAX_ATTEMPT_COUNT = 6;
 
-/** The new stream begins this long before the change, so that a fade-in spares its first click. */
+/** The silence at the start of the new stream, so that a fade-in does not attenuate an onset. */
 const PRE_ROLL_SECONDS = 0.04;
 /** React Native runs a timer on the next display frame, which is half a frame late on average. */
 const MEAN_TIMER_LATENESS_MS = 8;
@@ -23,7 +24,7 @@ const MAX_SWITCH_LATENESS_MS = 20;
 interface StreamSwitchOptions {
   createTimeline: TimelineFactory;
   getSoundingStream: () => Stream | null;
-  /** Hands over a loaded stream at the moment it must get `play()` to stay in phase. */
+  /** Receives a loaded stream at the time when `play()` starts it in phase. */
   onSwitch: (nextStream: Stream) => void;
   onAttemptsExhausted: (clockSeconds: number) => void;
 }
@@ -56,10 +57,13 @@ export function scheduleStreamSwitch(
     const gapSeconds = timing.startLatencySeconds + PRE_ROLL_SECONDS;
     const earliestSeconds = clockSeconds + loadSeconds + gapSeconds;
     const changeSeconds = chooseChangeSeconds(soundingTimeline, earliestSeconds, gapSeconds);
-    const switchMs = extrapolateMonotonicMs(timing.anchor, changeSeconds - gapSeconds);
-
     const timeline = createTimeline(changeSeconds);
-    const stream = createStream(timeline, changeSeconds - PRE_ROLL_SECONDS, context);
+
+    const [graceStroke] = timeline.getSoundEvents(changeSeconds - LEAD_IN_SECONDS, changeSeconds);
+    const startSeconds = (graceStroke?.onsetSeconds ?? changeSeconds) - PRE_ROLL_SECONDS;
+    const switchSeconds = startSeconds - timing.startLatencySeconds;
+    const switchMs = extrapolateMonotonicMs(timing.anchor, switchSeconds);
+    const stream = createStream(timeline, startSeconds, context);
     pendingStream = stream;
     // Mixing took time, so the delay needs a new clock reading.
     const delayMs = switchMs - MEAN_TIMER_LATENESS_MS - context.getMonotonicMs();

@@ -11,7 +11,7 @@ import { createMixer } from '../../../../src/services/audio/createMixer';
 import { convertSecondsToFrames } from '../../../../src/services/audio/pcm';
 import type { MetronomeState } from '../../../../src/types/metronome';
 import type { ExerciseOptions } from '../../../../src/types/playback';
-import type { MetronomeTimeline, Timeline } from '../../../../src/types/timeline';
+import type { ExerciseTimeline, MetronomeTimeline, Timeline } from '../../../../src/types/timeline';
 import {
   createMetronomeState,
   type MetronomeOverrides,
@@ -27,7 +27,7 @@ export function createClickTimeline(
 export function createStrokeTimeline(
   exerciseId: string,
   options: Partial<ExerciseOptions> = {},
-): Timeline {
+): ExerciseTimeline {
   const exercise = findExercise(exerciseId);
   if (!exercise) throw new Error(`no exercise with id=${exerciseId}`);
   const { soundSet, volumes } = DEFAULT_METRONOME_STATE;
