@@ -6,8 +6,8 @@ export const COUNTED_ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 7,
     title: { ja: '5ストローク・ロール', en: 'Five Stroke Roll' },
     explanation: {
-      ja: 'ダブル2回のあと、アクセントで締めます。ダブルの2打目が弱くならないようにしましょう。',
-      en: 'Play two doubles and finish with an accent. Keep the second stroke of each double as strong as the first.',
+      ja: 'ダブル2回のあとアクセントで締め、毎回リードを替えます。ダブルの2打目が弱くならないようにしましょう。',
+      en: 'Play two doubles and an accent, changing the lead each time. Keep both strokes of each double equally strong.',
     },
     suggestedBpm: 70,
     rollStrokeCount: 5,
@@ -42,8 +42,8 @@ export const COUNTED_ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 10,
     title: { ja: '9ストローク・ロール', en: 'Nine Stroke Roll' },
     explanation: {
-      ja: 'ダブル4回で1拍を埋め、次の拍の頭をアクセントにします。アクセントをクリックにぴったり重ねましょう。',
-      en: 'Fill one beat with four doubles and accent the next beat. The accent should land exactly on the click.',
+      ja: 'ダブル4回で1拍を埋め、次の拍の頭をアクセントにします。リードが替わっても、クリックにぴったり重ねましょう。',
+      en: 'Fill one beat with four doubles and accent the next beat. Land that accent exactly on the click, whichever hand leads.',
     },
     suggestedBpm: 70,
     rollStrokeCount: 9,
@@ -68,8 +68,8 @@ export const COUNTED_ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 12,
     title: { ja: '11ストローク・ロール', en: 'Eleven Stroke Roll' },
     explanation: {
-      ja: 'ダブル5回のあと、アクセントで締めます。5回目のダブルがクリックに重なり、アクセントはその直後です。',
-      en: 'Play five doubles and finish with an accent. The fifth double starts on the click, and the accent comes just after it.',
+      ja: 'ダブル5回のあと、アクセントで締めます。5回目のダブルの頭がクリックに重なり、アクセントは次の16分音符です。',
+      en: 'Play five doubles and finish with an accent. The fifth double starts on the click, and the accent comes a 16th later.',
     },
     suggestedBpm: 70,
     rollStrokeCount: 11,

@@ -35,8 +35,8 @@ export const DIDDLE_EXERCISES: ExerciseSource[] = [
     rudimentNo: 18,
     title: { ja: 'トリプル・パラディドル', en: 'Triple Paradiddle' },
     explanation: {
-      ja: 'シングル6打のあとのダブルで、2拍ごとにリードを替えます。手順の変わり目が聞こえないように叩きましょう。',
-      en: 'Six singles and a double change the lead every two beats. Make the move from singles to the double inaudible.',
+      ja: 'シングル6打のあとのダブルで、2拍ごとにリードを替えます。ダブルがシングルと同じ音に聞こえるようにしましょう。',
+      en: 'Six singles and a double change the lead every two beats. Make the double sound just like the singles.',
     },
     suggestedBpm: 110,
     figures: [
@@ -53,7 +53,7 @@ export const DIDDLE_EXERCISES: ExerciseSource[] = [
     rudimentNo: 19,
     title: { ja: 'パラディドル・ディドル', en: 'Single Paradiddle-diddle' },
     explanation: {
-      ja: 'シングル2打にダブルを2回続け、同じ手でリードし続けます。アクセントのあとは力を抜いて流しましょう。',
+      ja: 'シングル2打のあとにダブルを2回続け、リードは替えません。アクセントのあとは力を抜き、リバウンドに任せましょう。',
       en: 'Follow two singles with two doubles, so that one hand keeps the lead. Relax after the accent and let the doubles flow.',
     },
     suggestedBpm: 80,

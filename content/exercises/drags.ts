@@ -41,8 +41,8 @@ export const DRAG_EXERCISES: ExerciseSource[] = [
     rudimentNo: 34,
     title: { ja: 'レッスン25', en: 'Lesson 25' },
     explanation: {
-      ja: 'ドラッグから交互に3打叩き、最後をアクセントにします。装飾音符につられて16分音符が遅れないようにしましょう。',
-      en: 'Lead three alternating strokes with a drag and accent the last. Do not let the grace notes delay the 16ths.',
+      ja: '交互に3打叩き、1打目にドラッグ、3打目にアクセントをつけます。装飾音符のぶん1打目が遅れないようにしましょう。',
+      en: 'Play three singles with a drag on the first and an accent on the last. Do not let the grace notes delay the first.',
     },
     suggestedBpm: 80,
     figures: [{ rhythm: '16 16 8', sticking: 'llR L R>', repeatCount: 8 }],
@@ -65,7 +65,7 @@ export const DRAG_EXERCISES: ExerciseSource[] = [
     rudimentNo: 36,
     title: { ja: 'ドラッグ・パラディドルNo.1', en: 'Drag Paradiddle #1' },
     explanation: {
-      ja: 'アクセント1打のあと、ドラッグつきのパラディドルを続けます。最初の8分音符を十分に待ちましょう。',
+      ja: 'アクセント1打のあと、ドラッグつきのパラディドルを続けます。最初の8分音符が短くならないようにしましょう。',
       en: 'Follow one accent with a paradiddle that starts with a drag. Give the opening 8th note its full length.',
     },
     suggestedBpm: 56,
@@ -83,7 +83,7 @@ export const DRAG_EXERCISES: ExerciseSource[] = [
     rudimentNo: 37,
     title: { ja: 'ドラッグ・パラディドルNo.2', en: 'Drag Paradiddle #2' },
     explanation: {
-      ja: 'アクセントのあとドラッグを2回続け、そのままパラディドルに入ります。リードの手の8分音符を一定に保ちましょう。',
+      ja: 'アクセントのあとドラッグを2回続け、2回目からパラディドルに入ります。リードの手の8分音符を一定に保ちましょう。',
       en: 'Play an accent and two drags, the second opening a paradiddle. Keep the 8th notes of the lead hand steady.',
     },
     suggestedBpm: 80,
@@ -101,7 +101,7 @@ export const DRAG_EXERCISES: ExerciseSource[] = [
     rudimentNo: 38,
     title: { ja: 'シングル・ラタマキュー', en: 'Single Ratamacue' },
     explanation: {
-      ja: 'ドラッグから3連符を叩き、8分のウラのアクセントに着地します。装飾音符と3連符を混ぜないようにしましょう。',
+      ja: 'ドラッグつきの3連符を、8分のウラのアクセントで締めます。装飾音符と3連符をはっきり叩き分けましょう。',
       en: 'Drag into a triplet and land on an off-beat accent. Keep the grace notes distinct from the triplet.',
     },
     suggestedBpm: 70,
@@ -133,7 +133,7 @@ export const DRAG_EXERCISES: ExerciseSource[] = [
     title: { ja: 'トリプル・ラタマキュー', en: 'Triple Ratamacue' },
     explanation: {
       ja: 'ドラッグを3回続け、3回目から3連符に入ります。ドラッグは等間隔に保ち、最後の1打だけを強く叩きましょう。',
-      en: 'Play three drags, the third opening the triplet. Space them evenly and save the weight for the final stroke.',
+      en: 'Play three drags, the third opening the triplet. Space the drags evenly and accent only the final stroke.',
     },
     suggestedBpm: 70,
     figures: [

@@ -6,7 +6,7 @@ export const FLAM_EXERCISES: ExerciseSource[] = [
     rudimentNo: 20,
     title: { ja: 'フラム', en: 'Flam' },
     explanation: {
-      ja: '低く構えた手の装飾音符を、主音の直前に入れます。2打が同時にならず、太いひとつの音に聞こえるのが理想です。',
+      ja: '低く構えた手で、主音の直前に装飾音符を入れます。2打が同時にならず、太いひとつの音に聞こえるのが理想です。',
       en: 'Drop a low grace note just ahead of the main stroke. Listen for one broad sound, with the sticks never landing together.',
     },
     suggestedBpm: 100,
@@ -17,8 +17,8 @@ export const FLAM_EXERCISES: ExerciseSource[] = [
     rudimentNo: 21,
     title: { ja: 'フラム・アクセント', en: 'Flam Accent' },
     explanation: {
-      ja: '3連符の頭にフラムを置きます。装飾音符は低く、主音は高く構えましょう。',
-      en: 'Start each triplet with a flam. Hold the grace note low and the main stroke high.',
+      ja: '交互に叩く3連符の頭をフラムにします。装飾音符の手は低く、主音の手は高く構えましょう。',
+      en: 'Play triplets as singles with a flam on each beat. Start the grace note from low and the main stroke from high.',
     },
     suggestedBpm: 100,
     figures: [{ rhythm: '3:2[ 8 8 8 ]', sticking: 'lR> L R', repeatCount: 8, isAlternating: true }],
@@ -52,8 +52,8 @@ export const FLAM_EXERCISES: ExerciseSource[] = [
     rudimentNo: 24,
     title: { ja: 'フラム・パラディドル', en: 'Flam Paradiddle' },
     explanation: {
-      ja: 'パラディドルの頭をフラムにします。ダブルから次の装飾音符へ同じ手が続くので、低く軽く叩きましょう。',
-      en: 'Start each paradiddle with a flam. One hand plays the double and the next grace note, so keep it low and light.',
+      ja: 'パラディドルの頭をフラムにします。ダブル、装飾音符、タップと同じ手が4打続くので、低く軽く叩きましょう。',
+      en: 'Start each paradiddle with a flam. One hand plays the double, the next grace note and a tap, so keep all four low and light.',
     },
     suggestedBpm: 80,
     figures: [
@@ -78,7 +78,7 @@ export const FLAM_EXERCISES: ExerciseSource[] = [
     rudimentNo: 26,
     title: { ja: 'フラム・パラディドル・ディドル', en: 'Flam Paradiddle-diddle' },
     explanation: {
-      ja: 'パラディドル・ディドルの頭をフラムにし、毎回リードを替えます。最後のダブルの手を、すぐ次のアクセントへ振り上げましょう。',
+      ja: 'パラディドル・ディドルの頭をフラムにします。最後のダブルを叩いた手が次のリードになるので、すぐ振り上げましょう。',
       en: 'Flam each paradiddle-diddle and change the lead every time. Lift straight out of the last double into the next accent.',
     },
     suggestedBpm: 112,
@@ -107,7 +107,7 @@ export const FLAM_EXERCISES: ExerciseSource[] = [
     rudimentNo: 28,
     title: { ja: 'スイス・アーミー・トリプレット', en: 'Swiss Army Triplet' },
     explanation: {
-      ja: 'フラムつきのダブルと逆の手の1打で3連符を作ります。どちらの手もダブルになるので、リズムがハネないようにしましょう。',
+      ja: 'フラムつきのダブルと逆の手の1打で3連符を作ります。両手ともダブルになるので、2打の間隔が詰まらないようにしましょう。',
       en: 'Build each triplet from a flammed double and one stroke of the other hand. Both hands play doubles, so check that the triplet stays even.',
     },
     suggestedBpm: 120,

@@ -5,8 +5,8 @@ export const ONE_HAND_EXERCISES: ExerciseSource[] = [
     id: 'one-hand-accents-and-taps',
     title: { ja: '片手のアクセントとタップ', en: 'One-Hand Accents and Taps' },
     explanation: {
-      ja: '片手で1小節ずつ、8分音符から3連符へ移ります。アクセントのあとはスティックを低く止め、タップを小さく保ちましょう。',
-      en: 'Each hand takes a bar, moving from 8ths to triplets. Stop the stick low after every accent so that the taps stay quiet.',
+      ja: '片手で8分音符と3連符を2拍ずつ叩き、1小節ごとに手を替えます。アクセントのあとはスティックを低く止めましょう。',
+      en: 'Each hand plays two beats of 8ths, then two of triplets. Stop the stick low after every accent so that the taps stay quiet.',
     },
     suggestedBpm: 100,
     figures: [
@@ -22,8 +22,8 @@ export const ONE_HAND_EXERCISES: ExerciseSource[] = [
     id: 'weak-hand-endurance',
     title: { ja: '苦手な手の連打', en: 'Weak-Hand Endurance' },
     explanation: {
-      ja: '苦手な手だけで、短い連打から長い連打へ進みます。力んで音量が落ちてきたら、テンポを下げましょう。',
-      en: 'With the weak hand alone, build from short runs to a long one. If you tense up and the strokes fade, lower the tempo.',
+      ja: '苦手な手だけで、1小節目は短い連打、2小節目は16分音符を3拍続けます。力んで音量が落ちてきたら、テンポを下げましょう。',
+      en: 'With the weak hand alone, play short runs, then three beats of 16ths. If you tense up and the strokes fade, lower the tempo.',
     },
     suggestedBpm: 76,
     figures: [
@@ -53,7 +53,7 @@ export const WEAK_HAND_LEAD_EXERCISES: ExerciseSource[] = [
     id: 'weak-hand-lead-singles-and-doubles',
     title: { ja: '逆の手スタートのシングルとダブル', en: 'Weak-Hand-Lead Singles and Doubles' },
     explanation: {
-      ja: '苦手な手のリードで、シングルとダブルを2拍ごと、次に1拍ごとに切り替えます。手順が変わっても同じ音を保ちましょう。',
+      ja: '苦手な手のリードで、シングルとダブルを2拍ずつ、2小節目は1拍ずつ叩きます。手順が変わっても粒をそろえましょう。',
       en: 'Leading with the weak hand, switch between singles and doubles every two beats, then every beat. The sound should not change with the sticking.',
     },
     suggestedBpm: 116,
@@ -70,7 +70,7 @@ export const MIRRORED_EXERCISES: ExerciseSource[] = [
     id: 'mirrored-sixteenths',
     title: { ja: '左右対称：16分音符', en: 'Mirrored Sixteenths' },
     explanation: {
-      ja: 'アクセントとダブルの3打を4回続け、パラディドルで手を入れ替えます。ふたつの小節が同じに聞こえるようにしましょう。',
+      ja: 'アクセント1打とダブルの組を4回続け、パラディドルで手を入れ替えます。ふたつの小節が同じに聞こえるようにしましょう。',
       en: 'Play an accent and a double four times, then change hands with a paradiddle. Both bars should sound the same.',
     },
     suggestedBpm: 100,

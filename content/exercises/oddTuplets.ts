@@ -5,8 +5,8 @@ export const ODD_TUPLET_EXERCISES: ExerciseSource[] = [
     id: 'quintuplets',
     title: { ja: '5連符', en: 'Quintuplets' },
     explanation: {
-      ja: '1拍を5等分し、1小節目はシングル、2小節目は最後の2打をダブルで叩きます。5打目のあとに隙間を作らないようにしましょう。',
-      en: 'Divide each beat into five: singles in bar one, ending with a double in bar two. Leave no gap after the fifth note.',
+      ja: '1拍をシングルで5等分し、2小節目は各拍の最後をダブルにします。5打目のあとに間が空かないようにしましょう。',
+      en: 'Divide each beat into five singles, then end each beat of bar two with a double. Leave no gap after the fifth note.',
     },
     suggestedBpm: 80,
     figures: [
@@ -23,8 +23,8 @@ export const ODD_TUPLET_EXERCISES: ExerciseSource[] = [
     id: 'septuplets',
     title: { ja: '7連符', en: 'Septuplets' },
     explanation: {
-      ja: '1拍を7等分し、2小節目はダブルを使って同じ手でリードします。4打と3打に分かれて聞こえないようにしましょう。',
-      en: 'Divide each beat into seven, using a double in bar two to keep one lead. It should not split into a four and a three.',
+      ja: '1拍をシングルで7等分し、2小節目は各拍の最後をダブルにします。4打と3打に分かれて聞こえないようにしましょう。',
+      en: 'Divide each beat into seven singles, then end each beat of bar two with a double. Do not let the seven split into four and three.',
     },
     suggestedBpm: 60,
     figures: [
@@ -41,7 +41,7 @@ export const ODD_TUPLET_EXERCISES: ExerciseSource[] = [
     id: 'subdivisions-4-5-6-7',
     title: { ja: '4・5・6・7のチェンジアップ', en: 'Subdivisions 4-5-6-7' },
     explanation: {
-      ja: '1拍の打数を4から7まで増やし、また4に戻します。少しずつ加速せず、拍の頭できっぱり切り替えましょう。',
+      ja: '1拍の打数を4から7まで増やし、また4に戻します。少しずつ加速せず、拍の頭ではっきり切り替えましょう。',
       en: 'Go from four strokes a beat up to seven and back. Change speed cleanly on each beat instead of accelerating through it.',
     },
     suggestedBpm: 60,

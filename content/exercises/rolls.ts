@@ -17,7 +17,7 @@ export const ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 2,
     title: { ja: 'シングルストローク・フォー', en: 'Single Stroke Four' },
     explanation: {
-      ja: '速い3連符から、4打目を8分のウラに着地させます。最後の音が前に詰まらないようにしましょう。',
+      ja: '拍の前半に3連符を入れ、4打目を8分のウラに合わせます。最後の音が前に詰まらないようにしましょう。',
       en: 'Play a quick triplet and land the fourth stroke on the off-beat. Do not let that last note arrive early.',
     },
     suggestedBpm: 80,
@@ -28,7 +28,7 @@ export const ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 3,
     title: { ja: 'シングルストローク・セブン', en: 'Single Stroke Seven' },
     explanation: {
-      ja: '6連符から、7打目を次の拍の頭に合わせます。リードする手は1回ごとに替わります。',
+      ja: '6連符に続く7打目を、次の拍の頭に合わせます。リードする手は1回ごとに替わります。',
       en: 'Run a sextuplet into a seventh stroke that lands with the click. The lead changes hands each time.',
     },
     suggestedBpm: 80,
@@ -46,7 +46,7 @@ export const ROLL_EXERCISES: ExerciseSource[] = [
     rudimentNo: 4,
     title: { ja: 'マルチプルバウンス・ロール', en: 'Multiple Bounce Roll' },
     explanation: {
-      ja: 'スティックを軽く押さえ、1打ごとに細かく弾ませます。音の終わりを次の手に重ね、切れ目をなくしましょう。',
+      ja: 'スティックを打面に軽く押しつけ、細かく弾ませます。音が消える前に次の手を重ね、切れ目をなくしましょう。',
       en: 'Press each stroke lightly so that the stick buzzes. Overlap the hands until you hear one unbroken sound.',
     },
     suggestedBpm: 100,

@@ -31,10 +31,10 @@ export const HERTA_EXERCISES: ExerciseSource[] = [
 export const SPEED_BURST_EXERCISES: ExerciseSource[] = [
   {
     id: 'thirty-second-note-bursts',
-    title: { ja: 'スピード・バースト：32分音符', en: 'Thirty-Second-Note Bursts' },
+    title: { ja: 'スピードバースト：32分音符', en: 'Thirty-Second-Note Bursts' },
     explanation: {
-      ja: '16分音符から、1拍、次に2拍だけ倍の速さで叩きます。速い部分は動きを小さくし、戻るときに走らないようにしましょう。',
-      en: 'Double your speed for one beat, then for two. Shrink the motion in each burst and do not rush when the 16ths return.',
+      ja: '1小節目は最後の1拍、2小節目は最後の2拍を倍の速さで叩きます。16分音符に戻るときに走らないようにしましょう。',
+      en: 'Double your speed for the last beat of bar one and the last two of bar two. Do not rush when the 16ths return.',
     },
     suggestedBpm: 78,
     figures: [
@@ -46,7 +46,7 @@ export const SPEED_BURST_EXERCISES: ExerciseSource[] = [
   },
   {
     id: 'sextuplet-bursts',
-    title: { ja: 'スピード・バースト：6連符', en: 'Sextuplet Bursts' },
+    title: { ja: 'スピードバースト：6連符', en: 'Sextuplet Bursts' },
     explanation: {
       ja: '3連符を3拍続け、4拍目の6連符から次の小節のアクセントへつなげます。速くなってもグリップを握り込まないようにしましょう。',
       en: 'After three beats of triplets, burst through a sextuplet into the accent of the next bar. Keep your grip loose as you speed up.',
