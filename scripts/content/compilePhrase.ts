@@ -2,7 +2,7 @@ import type { FigureSource } from '../../content/sourceTypes';
 import { PHRASE_BEATS_PER_BAR, PHRASE_TICKS, TICKS_PER_QUARTER } from '../../src/constants/phrase';
 import type { Exercise, Figure, StrokeEvent, StrokeType } from '../../src/types/exercise';
 import { getItemAt } from '../../src/utils/getItemAt';
-import { getOppositeHand } from '../../src/utils/getOppositeHand';
+import { swapHands } from '../../src/utils/swapHands';
 import { parseRhythm, type StrokeTiming } from './parseRhythm';
 import { formatSticking, parseSticking, type StickingToken } from './stickingText';
 
@@ -30,10 +30,9 @@ function compileFigure(source: FigureSource): Figure {
 function expandFigure(source: FigureSource): Repetition[] {
   const { rhythm, sticking, repeatCount = 1, isAlternating } = source;
   const tokens = parseSticking(sticking);
-  const swappedTokens = tokens.map((token) => ({ ...token, hand: getOppositeHand(token.hand) }));
   return Array.from({ length: repeatCount }, (_, repeatIndex) => ({
     rhythm,
-    tokens: isAlternating && repeatIndex % 2 === 1 ? swappedTokens : tokens,
+    tokens: isAlternating && repeatIndex % 2 === 1 ? swapHands(tokens) : tokens,
   }));
 }
 

@@ -4,7 +4,7 @@ import { getGrid } from './grid';
 const MAX_CELL_COUNT = 64;
 
 /** The shape of `accentPattern`. Cell index = beat index × `subdivisionCount` + subdivision index. */
-export interface AccentGridSize {
+interface AccentGridSize {
   beatCount: number;
   subdivisionCount: number;
   cellCount: number;

@@ -19,7 +19,7 @@ const ROLE_CHANNELS: Record<ClickRole, keyof Volumes> = {
   subdivision: 'sub',
 };
 
-export interface BeatSound extends Omit<SoundEvent, 'onsetSeconds'> {
+interface BeatSound extends Omit<SoundEvent, 'onsetSeconds'> {
   /** The position in the beat, in [0, 1). */
   offset: number;
 }

@@ -8,7 +8,7 @@ import type { TempoMap } from './tempoMap';
 import { isBefore, snapSeconds, TIME_TOLERANCE_SECONDS } from './timeTolerance';
 
 /** The beats of one layer. */
-export interface BeatTrack {
+interface BeatTrack {
   /** Returns the beat that contains `seconds`, or the first beat for an earlier time. */
   getBeatAt: (seconds: number) => Beat;
   /** Returns the beats that overlap [startSeconds, endSeconds). */

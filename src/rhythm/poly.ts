@@ -1,7 +1,7 @@
 import type { Meter } from '../types/metronome';
 
 /** The bars that each meter plays until both downbeats coincide again. */
-export interface PolymeterCycle {
+interface PolymeterCycle {
   primaryBarCount: number;
   secondaryBarCount: number;
 }

@@ -16,7 +16,7 @@ const SUBDIVISION_COUNTS: Record<Exclude<Subdivision, 'nested'>, number> = {
 };
 
 /** How a subdivision is written. */
-export interface SubdivisionNoteValue {
+interface SubdivisionNoteValue {
   /** 8 for an eighth note, 16 for a sixteenth note, and so on. */
   denominator: number;
   /** The tuplet numeral, or null for a division by a power of two. */

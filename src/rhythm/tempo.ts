@@ -1,6 +1,6 @@
 import { BPM_RANGE } from '../constants/limits';
 import type { Denominator, Meter, MetronomeState, NoteValue } from '../types/metronome';
-import { roundToRange } from './roundToRange';
+import { roundToRange } from '../utils/range';
 
 const SECONDS_PER_MINUTE = 60;
 

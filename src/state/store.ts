@@ -1,11 +1,4 @@
-import {
-  combineSlices,
-  configureStore,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-  type Store,
-} from '@reduxjs/toolkit';
+import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { favoritesSlice } from './slices/favoritesSlice';
 import { logSlice } from './slices/logSlice';
 import { metronomeSlice } from './slices/metronomeSlice';
@@ -27,9 +20,8 @@ const rootReducer = combineSlices(
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState>;
+export type AppDispatch = AppStore['dispatch'];
 
 export function createAppStore(preloadedState?: Partial<RootState>): AppStore {
   return configureStore({

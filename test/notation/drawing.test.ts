@@ -1,6 +1,6 @@
 import type { Shape } from '../../src/notation/drawing/Shape';
 import { createDrawing } from '../../src/notation/drawing/createDrawing';
-import { drawPolyline } from '../../src/notation/drawing/primitives';
+import { drawLine } from '../../src/notation/drawing/primitives';
 import { recordShapes } from '../../src/notation/drawing/recordShapes';
 import { translateShapes } from '../../src/notation/drawing/translateShapes';
 import { drawLetter } from '../../src/notation/score/engraveSticking';
@@ -30,14 +30,7 @@ test('continues from the start of a closed subpath', () => {
 });
 
 test('merges a shape and its translated copy into one path', () => {
-  const stem = drawPolyline(
-    'stem',
-    [
-      [0, 0],
-      [0, -40],
-    ],
-    1.5,
-  );
+  const stem = drawLine('stem', [0, 0], [0, -40], 1.5);
 
   const { pathLayers } = mergeShapes([...stem, ...translateShapes(stem, 30, 60)]);
 

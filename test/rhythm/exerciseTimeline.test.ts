@@ -99,13 +99,13 @@ describe('grace strokes', () => {
     expect(getOnsets(events)).toEqual([-0.06, -0.03, 0, 3.94, 3.97, 4]);
   });
 
-  test('they close up where they would crowd the previous stroke', () => {
+  test('their spacing shrinks to fit after the previous stroke', () => {
     const timeline = createTimeline([TAP, { ...DRAG, tick: 240 }], { bpm: 400 });
 
     expect(getOnsets(timeline.getSoundEvents(0, 1))).toEqual([0, 0.0125, 0.025, 0.0375]);
   });
 
-  test('they close up across the loop point', () => {
+  test('their spacing shrinks across the loop point', () => {
     const timeline = createTimeline([DRAG, { ...TAP, tick: 7440 }], { bpm: 400 });
 
     expect(getOnsets(timeline.getSoundEvents(1, 1.3))).toEqual([1.1625, 1.175, 1.1875, 1.2]);
@@ -164,7 +164,7 @@ describe('click', () => {
     expect(getOnsets(filterByLayer(events, 'click'))).toEqual([0, 0.5, 1, 1.5]);
   });
 
-  test('the beats go on with the click off', () => {
+  test('the beats continue with the click off', () => {
     expect(getOnsets(createTimeline([TAP], { isClickOn: false }).getBeats(0, 1))).toEqual([0, 0.5]);
   });
 });

@@ -108,7 +108,7 @@ describe('metric modulation', () => {
     expect(getBarTempos(timeline, 8)).toEqual([110, 110, 115, 115, 80, 80, 80, 80]);
   });
 
-  test('is skipped when out of range, and the build goes on', () => {
+  test('is skipped when out of range, and the build continues', () => {
     const build = { ...BUILD, stepBpm: 1 };
     const timeline = createTimeline({ bpm: 20, build, modulation: MODULATION });
 

@@ -8,7 +8,7 @@ export function createTimeline(overrides: MetronomeOverrides = {}, countInBars =
 }
 
 /** Rounds to a nanosecond, so that a test can compare with a decimal literal. */
-export function roundSeconds(seconds: number) {
+function roundSeconds(seconds: number) {
   return Number(seconds.toFixed(9));
 }
 

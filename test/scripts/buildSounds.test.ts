@@ -46,7 +46,7 @@ test('no click is longer than 80 ms', () => {
   expect(CLICK_IDS.filter((sampleId) => readSample(sampleId).length > 3840)).toEqual([]);
 });
 
-test('no stroke is longer than the mixer looks back', () => {
+test('no stroke is longer than MAX_SAMPLE_FRAME_COUNT', () => {
   const frameCounts = STROKE_IDS.map((sampleId) => readSample(sampleId).length);
 
   expect(Math.max(...frameCounts)).toBeLessThanOrEqual(MAX_SAMPLE_FRAME_COUNT);

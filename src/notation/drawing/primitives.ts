@@ -22,6 +22,15 @@ export function drawPolyline(
   });
 }
 
+export function drawLine(
+  kind: ShapeKind,
+  start: Point,
+  end: Point,
+  strokeWidth: number,
+): PathShape[] {
+  return drawPolyline(kind, [start, end], strokeWidth);
+}
+
 /** Draws a tapered arc that hangs `depth` below its end points. */
 export function drawArc(
   kind: ShapeKind,

@@ -15,8 +15,9 @@ function getCharacterWidth(character: string): number {
 
 function drawCharacter(character: string, x: number, y: number): PathShape[] {
   const style = { scale: DIGIT_SCALE, slant: DIGIT_SLANT };
-  if (character !== ':')
+  if (character !== ':') {
     return drawGlyph('tupletNumeral', `timeSig${character}`, { x, y, ...style });
+  }
   return [
     ...drawGlyph('tupletNumeral', 'augmentationDot', { x: x + 1.7, y: y - 2.5, ...style }),
     ...drawGlyph('tupletNumeral', 'augmentationDot', { x: x + 0.7, y: y + 3, ...style }),

@@ -1,6 +1,6 @@
 import { StaveNote } from 'vexflow/bravura';
 import type { PathShape } from '../drawing/Shape';
-import { drawArc, drawPolyline } from '../drawing/primitives';
+import { drawArc, drawLine } from '../drawing/primitives';
 import { recordShapes } from '../drawing/recordShapes';
 import type { GroupNote } from './Passage';
 import { drawNoteGroup, SNARE_KEYS } from './drawNoteGroup';
@@ -45,12 +45,5 @@ export function engraveGraceNotes({ x, graceCount = 0 }: GroupNote): PathShape[]
 }
 
 function drawFlamSlash(stemX: number): PathShape[] {
-  return drawPolyline(
-    'slash',
-    [
-      [stemX - 4, -8],
-      [stemX + 7.5, -17],
-    ],
-    GRACE_LINE_WIDTH,
-  );
+  return drawLine('slash', [stemX - 4, -8], [stemX + 7.5, -17], GRACE_LINE_WIDTH);
 }

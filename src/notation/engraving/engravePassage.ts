@@ -3,7 +3,7 @@ import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape } from '../drawing/Shape';
 import { recordShapes, roundCoordinate } from '../drawing/recordShapes';
 import { translateShapes } from '../drawing/translateShapes';
-import type { GroupNote, Passage, PassagePlacement } from './Passage';
+import type { GroupNote, Passage, PassageNote, PassagePlacement } from './Passage';
 import { drawNoteGroup, SNARE_KEYS } from './drawNoteGroup';
 import { engraveGraceNotes } from './engraveGraceNotes';
 import { engraveNoteMarks } from './engraveNoteMarks';
@@ -28,6 +28,12 @@ function engraveGroup(notes: readonly GroupNote[], stemLength: number): PathShap
   ];
 }
 
+/** Omits `position` and `beamIndex`, which would give equal groups different cache keys. */
+function createGroupNote(note: PassageNote, x: number, endsSubgroup: boolean): GroupNote {
+  const { value, isRest, isDotted, isAccented, isBuzz, slashCount, graceCount } = note;
+  return { x, endsSubgroup, value, isRest, isDotted, isAccented, isBuzz, slashCount, graceCount };
+}
+
 export function engravePassage(
   { notes, tupletRows }: Passage,
   { startX, endX, staffY, stemLength }: PassagePlacement,
@@ -40,23 +46,9 @@ export function engravePassage(
       .map(({ lastIndex }) => notes[lastIndex]),
   );
   const groups = getBeamGroups(notes).map((group) =>
-    group.map((note): GroupNote => {
-      const { position, value, isRest, isDotted, isAccented, isBuzz, slashCount, graceCount } =
-        note;
-      const x = startX + position * (endX - startX);
-      const endsSubgroup = tupletEndNotes.has(note);
-      return {
-        x,
-        endsSubgroup,
-        value,
-        isRest,
-        isDotted,
-        isAccented,
-        isBuzz,
-        slashCount,
-        graceCount,
-      };
-    }),
+    group.map((note) =>
+      createGroupNote(note, startX + note.position * (endX - startX), tupletEndNotes.has(note)),
+    ),
   );
 
   const noteShapes = groups.flatMap((group) => {

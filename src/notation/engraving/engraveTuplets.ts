@@ -47,8 +47,8 @@ function engraveTuplet(
   if (isWholeBeam && !isOuter) return labelShapes;
 
   const labelBounds = expandBounds(getUnionBounds(labelShapes), LABEL_PADDING);
-  const hasRoomForBracket = labelBounds.left - left >= BRACKET_OVERHANG;
-  if (!hasRoomForBracket) return labelShapes;
+  const doesBracketFit = labelBounds.left - left >= BRACKET_OVERHANG;
+  if (!doesBracketFit) return labelShapes;
   return [
     ...labelShapes,
     ...drawBracketSide(left, labelBounds.left, y),

@@ -2,7 +2,7 @@
 export const NOTEHEAD_WIDTH = 11.9;
 export const STEM_WIDTH = 1.5;
 export const FLAG_WIDTH = 11;
-export const BEAM_THICKNESS = 5;
+const BEAM_THICKNESS = 5;
 export const BEAM_PITCH = 1.5 * BEAM_THICKNESS;
 
 /** From the centre of a notehead to the centre of its stem. */

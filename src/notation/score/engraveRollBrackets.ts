@@ -1,9 +1,10 @@
 import type { StrokeEvent } from '../../types/exercise';
+import { chunkItems } from '../../utils/chunkItems';
 import { getItemAt } from '../../utils/getItemAt';
 import type { PathShape, Shape } from '../drawing/Shape';
 import { expandBounds, getUnionBounds } from '../drawing/bounds';
 import { CAP_HEIGHT_EMS, drawCenteredText } from '../drawing/drawCenteredText';
-import { drawPolyline } from '../drawing/primitives';
+import { drawLine, drawPolyline } from '../drawing/primitives';
 import { STEM_WIDTH } from '../engraving/metrics';
 import { getTickPoint, type ScoreGeometry } from '../scoreGeometry';
 import { drawMainLetter, LETTER_BASELINE_OFFSET } from './engraveSticking';
@@ -46,12 +47,10 @@ function engraveRollBracket(roll: readonly StrokeEvent[], geometry: ScoreGeometr
   const countBounds = expandBounds(getUnionBounds(count), COUNT_PADDING);
   const closingLines = isSplit
     ? [
-        ...drawPolyline(
+        ...drawLine(
           'rollBracket',
-          [
-            [countBounds.right, startY],
-            [geometry.endX, startY],
-          ],
+          [countBounds.right, startY],
+          [geometry.endX, startY],
           LINE_WIDTH,
         ),
         ...drawHookedLine(endX, geometry.startX - CONTINUATION_WIDTH, endY),
@@ -67,9 +66,5 @@ export function engraveRollBrackets(
   rollStrokeCount: number,
   geometry: ScoreGeometry,
 ): Shape[] {
-  const shapes: Shape[] = [];
-  for (let index = 0; index < events.length; index += rollStrokeCount) {
-    shapes.push(...engraveRollBracket(events.slice(index, index + rollStrokeCount), geometry));
-  }
-  return shapes;
+  return chunkItems(events, rollStrokeCount).flatMap((roll) => engraveRollBracket(roll, geometry));
 }

@@ -2,7 +2,7 @@ import { PHRASE_TICKS } from '../../constants/phrase';
 import type { Exercise } from '../../types/exercise';
 import type { Meter } from '../../types/metronome';
 import type { PathShape } from '../drawing/Shape';
-import { drawGlyph, drawPolyline } from '../drawing/primitives';
+import { drawGlyph, drawLine } from '../drawing/primitives';
 import { getLeftExtent } from '../engraving/engraveGraceNotes';
 import { STEM_WIDTH, THIN_LINE_WIDTH } from '../engraving/metrics';
 import { getTickPoint, type ScoreGeometry } from '../scoreGeometry';
@@ -19,12 +19,10 @@ const BARLINE_CLEARANCE = 9;
 const SECOND_BAR_TICK = PHRASE_TICKS / 2;
 
 function drawBarline(x: number, staffY: number, lineWidth = STEM_WIDTH): PathShape[] {
-  return drawPolyline(
+  return drawLine(
     'barline',
-    [
-      [x, staffY - BARLINE_HALF_HEIGHT],
-      [x, staffY + BARLINE_HALF_HEIGHT],
-    ],
+    [x, staffY - BARLINE_HALF_HEIGHT],
+    [x, staffY + BARLINE_HALF_HEIGHT],
     lineWidth,
   );
 }
@@ -68,14 +66,7 @@ export function engraveStaff(
   const endsFirstBar = startTick + geometry.ticksPerSystem === SECOND_BAR_TICK;
 
   return [
-    ...drawPolyline(
-      'staffLine',
-      [
-        [1, staffY],
-        [rightX, staffY],
-      ],
-      THIN_LINE_WIDTH,
-    ),
+    ...drawLine('staffLine', [1, staffY], [rightX, staffY], THIN_LINE_WIDTH),
     ...drawGlyph('clef', 'unpitchedPercussionClef1', { x: CLEF_X, y: staffY, scale: CLEF_SCALE }),
     ...(startTick === 0 ? drawTimeSignature(exercise.meter, staffY) : []),
     ...(geometry.systemCount === 1

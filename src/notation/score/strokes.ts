@@ -1,17 +1,15 @@
 import type { Exercise, Figure, StrokeEvent } from '../../types/exercise';
 import { getItemAt } from '../../utils/getItemAt';
-import { getOppositeHand } from '../../utils/getOppositeHand';
 import { clampToRange } from '../../utils/range';
+import { swapHands } from '../../utils/swapHands';
 
 const PREVIEW_STROKE_COUNT_RANGE = { min: 4, max: 16 };
 
 export function getStrokes({ events }: Exercise, isSwapped: boolean): StrokeEvent[] {
-  return isSwapped
-    ? events.map((event) => ({ ...event, hand: getOppositeHand(event.hand) }))
-    : events;
+  return isSwapped ? swapHands(events) : events;
 }
 
-/** Returns one roll of a counted roll, or else two figures' worth, which shows a change of lead. */
+/** Returns one roll of a counted roll, or else two repetitions, which show a change of lead. */
 export function getPreviewStrokes(exercise: Exercise): StrokeEvent[] {
   const strokeCount =
     exercise.rollStrokeCount ??

@@ -81,8 +81,9 @@ export function getBeatNotations(state: MetronomeState, beatValue: number): Beat
   if (subdivision === 'nested' && tupletNest) return getNestedNotations(tupletNest, beatValue);
 
   const { offsets } = getGrid(state);
-  if (feel === 'shuffle' && isFeelApplicable(subdivision))
+  if (feel === 'shuffle' && isFeelApplicable(subdivision)) {
     return [getShuffleNotation(offsets, beatValue)];
+  }
 
   // Swing and bounce keep even note values, as in printed music. Their spacing shows the ratio.
   const { denominator, tupletCount } = getSubdivisionNoteValue(beatValue, offsets.length);

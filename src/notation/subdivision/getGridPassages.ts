@@ -19,7 +19,7 @@ interface WrittenBeat {
   barTupletLabel: string | null;
 }
 
-/** No strip is wide enough for more, so a bar of up to 2,048 notes is not built to be discarded. */
+/** No strip is wide enough for more, so a longer bar (up to 2,048 notes) is never built. */
 const MAX_BAR_NOTE_COUNT = 128;
 
 function getWrittenBeat(state: MetronomeState): WrittenBeat {

@@ -2,7 +2,7 @@ import type { MetronomeState } from '../../types/metronome';
 import { getItemAt } from '../../utils/getItemAt';
 import type { Layout, PathShape } from '../drawing/Shape';
 import { getUnionBounds } from '../drawing/bounds';
-import { drawPolyline } from '../drawing/primitives';
+import { drawLine } from '../drawing/primitives';
 import { engravePassage } from '../engraving/engravePassage';
 import { THIN_LINE_WIDTH } from '../engraving/metrics';
 import { getGridPassages, type GridPassage } from './getGridPassages';
@@ -49,24 +49,10 @@ function engraveStrip(passage: GridPassage, width: number): PathShape[] {
     const previousPosition = getItemAt(notes, index - 1).position;
     const gap = getItemAt(notes, index).position - previousPosition;
     const x = startX + (previousPosition + DIVIDER_FRACTION * gap) * passageWidth;
-    return drawPolyline(
-      'groupDivider',
-      [
-        [x, DIVIDER_TOP],
-        [x, DIVIDER_BOTTOM],
-      ],
-      THIN_LINE_WIDTH,
-    );
+    return drawLine('groupDivider', [x, DIVIDER_TOP], [x, DIVIDER_BOTTOM], THIN_LINE_WIDTH);
   });
   return [
-    ...drawPolyline(
-      'staffLine',
-      [
-        [1, 0],
-        [width - 1, 0],
-      ],
-      THIN_LINE_WIDTH,
-    ),
+    ...drawLine('staffLine', [1, 0], [width - 1, 0], THIN_LINE_WIDTH),
     ...dividers,
     ...engravePassage(passage, {
       startX,

@@ -4,7 +4,7 @@ import type { AudioBackend } from './AudioBackend';
 import { SAMPLE_IDS } from './sampleIds';
 import { decodeWav } from './wav';
 
-export interface SampleBank {
+interface SampleBank {
   /** Loads every sample that is not in memory yet. One that fails is retried by the next call. */
   loadMissingSamples: () => Promise<void>;
   /**
@@ -42,12 +42,8 @@ export function createSampleBank(readSampleFile: AudioBackend['readSampleFile'])
       const fallbackSampleId = getFallbackSampleId(sampleId);
       const fallbackSample = samples.get(fallbackSampleId);
       if (!fallbackSample) {
-        throw new Error(
-          `sampleId=${sampleId} and its fallback ${fallbackSampleId} failed to load`,
-          {
-            cause: loadErrors.get(sampleId),
-          },
-        );
+        const message = `sampleId=${sampleId} and its fallback ${fallbackSampleId} failed to load`;
+        throw new Error(message, { cause: loadErrors.get(sampleId) });
       }
       onFallback();
       return fallbackSample;

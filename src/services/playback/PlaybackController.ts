@@ -7,7 +7,7 @@ import type { SessionStopReason } from '../audioSession/AudioSession';
 import type { OutputSettings } from './createDeviceOutputs';
 import type { PlaybackSetup } from './playbackSetup';
 
-export type StopReason = SessionStopReason | 'failure';
+type StopReason = SessionStopReason | 'failure';
 
 export interface PlaybackRequest {
   setup: PlaybackSetup;
@@ -24,7 +24,7 @@ export type PlaybackEvent =
   | { type: 'stop'; reason: StopReason }
   | { type: 'soundFallback' };
 
-/** Plays one source at a time and keeps every device output in step with it. */
+/** Plays one source at a time and synchronises every device output with it. */
 export interface PlaybackController {
   /** Starts listening to the device. The returned function stops that, and any playback. */
   connectDevice: () => Unsubscribe;

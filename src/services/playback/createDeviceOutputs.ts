@@ -20,7 +20,7 @@ interface DeviceOutputs {
   stopOutputs: () => void;
 }
 
-/** Drives everything besides sound that a playback does to the phone and the watch. */
+/** Drives the outputs besides sound: haptics, the watch, the live status and keep-awake. */
 export function createDeviceOutputs(services: OutputServices): DeviceOutputs {
   const hapticScheduler = createHapticScheduler(services.haptics);
   const watchSender = createWatchSender(services.watchLink);

@@ -126,8 +126,8 @@ export function createPlaybackController(services: PlaybackServices): PlaybackCo
     },
     stopPlayback,
     previewSoundSet(soundSet, volumes) {
-      if (playback === null)
-        audioEngine.startPlayback(createSoundPreviewTimeline(soundSet, volumes));
+      if (playback !== null) return;
+      audioEngine.startPlayback(createSoundPreviewTimeline(soundSet, volumes));
     },
   };
 }

@@ -14,7 +14,7 @@ export interface TimelineEditor {
   isTempoPending: () => boolean;
 }
 
-/** Carries the edits of one playback to the engine, which applies them up to a second later. */
+/** Forwards the edits of one playback to the engine, which applies them up to a second later. */
 export function createTimelineEditor(
   audioEngine: AudioEngine,
   firstSetup: PlaybackSetup,

@@ -8,7 +8,7 @@ import type { ExerciseTimeline, MetronomeTimeline } from '../../types/timeline';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import type { PlaybackTimeline } from './ClockReading';
 
-/** What to play. */
+/** The input from which a timeline of either kind is created. */
 export type PlaybackSetup =
   Pick<MetronomeTimeline, 'kind' | 'state'> | Pick<ExerciseTimeline, 'kind' | 'setup'>;
 
@@ -33,7 +33,7 @@ export function continueTimeline(
   throw new TypeError(`next.kind must be "${previous.kind}", received "${next.kind}"`);
 }
 
-/** Leaves out the device toggles, and the parameters of every feature that is off. */
+/** Omits the device toggles, and the parameters of every feature that is off. */
 function getAudibleFields(state: MetronomeState): object {
   const { bpm, num, den, tupletNest, accentPattern, soundSet, volumes } = state;
   const { drop, build, modulation, poly } = state;

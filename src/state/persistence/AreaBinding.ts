@@ -1,6 +1,6 @@
 import type { AreaStorage } from '../../services/storage/createAreaStorage';
 
-/** Keeps one area of the store and its stored keys in step. Its calls must not overlap. */
+/** Synchronises one area of the store with its stored keys. Its calls must not overlap. */
 export interface AreaBinding {
   areaStorage: Pick<AreaStorage<unknown>, 'getReadFailure' | 'getFailedKeys' | 'removeKey'>;
   /** Merges the keys that have not been loaded yet into the store. Never rejects. */

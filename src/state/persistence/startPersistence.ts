@@ -20,10 +20,10 @@ interface PersistenceOptions {
   onSaveFailure: (area: StorageArea) => void;
 }
 
-/** No method rejects. Each boolean says whether the operation succeeded. */
+/** No method rejects. Each boolean reports whether the operation succeeded. */
 export interface Persistence {
   waitUntilLoaded: () => Promise<void>;
-  /** Says whether the edits dispatched so far reached the device. */
+  /** Resolves to true if every edit of `area` dispatched so far has been written. */
   waitUntilSaved: (area: StorageArea) => Promise<boolean>;
   /** Saves now instead of after the debounce. */
   flush: () => Promise<void>;
@@ -112,7 +112,7 @@ export function startPersistence({
   async function removeAllData(): Promise<boolean> {
     clearTimeout(debounceTimer);
     if (!(await isFulfilled(removeAllKeys()))) {
-      // Some keys may be gone. Writing them back keeps the device in step with the screen.
+      // Some keys may be removed already. Rewriting them keeps storage consistent with the store.
       for (const area of STORAGE_AREAS) bindings[area].markDirty();
       await loadAllAreas();
       await saveAllAreas();

@@ -15,7 +15,6 @@ import {
 } from '../../rhythm/accentPattern';
 import { getDefaultGrouping, getGroupingAccents, isGroupingValid } from '../../rhythm/grouping';
 import { getModulationPreview } from '../../rhythm/modulation';
-import { roundToRange } from '../../rhythm/roundToRange';
 import { DEFAULT_TUPLET_NEST, isTupletNestValid } from '../../rhythm/subdivision';
 import { clampBpm } from '../../rhythm/tempo';
 import type {
@@ -32,7 +31,7 @@ import type {
   Volumes,
 } from '../../types/metronome';
 import type { Preset } from '../../types/userData';
-import { clampToRange } from '../../utils/range';
+import { clampToRange, roundToRange } from '../../utils/range';
 import { resetAllData } from '../resetAllData';
 
 /** Applies `changes` that can alter the sounding grid, and fits the accent pattern to the result. */

@@ -30,7 +30,7 @@ test('has no beat during the lead-in', () => {
   expect(getDisplayFrame(createBeatWindow(-0.08), 0, null).beats.primary).toBeNull();
 });
 
-test('does not return to the previous beat when a new anchor lies behind', () => {
+test('does not return to the previous beat when a new anchor is earlier', () => {
   const lastFrame = getDisplayFrame(createBeatWindow(0.505), 0, null);
 
   const frame = getDisplayFrame(createBeatWindow(0.49), 0, lastFrame);

@@ -57,7 +57,7 @@ test('removes the key of a write that was in flight', async () => {
   expect(storage.values.size).toBe(0);
 });
 
-test('saves later edits without bringing back old data', async () => {
+test('saves later edits without restoring old data', async () => {
   const storage = createFakeStorage(FORMAT_1_VALUES);
   const { store, persistence } = await launchPersistence(storage);
   await persistence.removeAllData();

@@ -5,7 +5,7 @@ import { advanceSeconds, METRONOME, setUpPlayback, startMetronome } from './setU
 test.each([
   ['the count-in', 1],
   ['playback', 3],
-])('an interruption during %s stops it for good', (_name, seconds) => {
+])('an interruption during %s stops it without a restart', (_name, seconds) => {
   const { getState, audioEngine, audioSession } = startMetronome({}, { countInBars: 1 });
 
   advanceSeconds(seconds);

@@ -8,7 +8,7 @@ const SEGMENTS_AHEAD_COUNT = 2;
 /** Just after a boundary the player can still hold the previous segment open. */
 const SEGMENTS_BEHIND_COUNT = 1;
 
-export interface SegmentWriter {
+interface SegmentWriter {
   /** Writes at most one chunk ahead of `playingIndex`, and deletes the segments far behind it. */
   updateQueue: (playingIndex: number) => void;
 }

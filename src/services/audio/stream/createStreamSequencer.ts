@@ -6,7 +6,7 @@ import { scheduleStreamSwitch } from './scheduleStreamSwitch';
 import { LEAD_IN_SECONDS } from './segmentSchedule';
 
 /** Owns the sounding stream and the pending edit, of which there is at most one each. */
-export interface StreamSequencer {
+interface StreamSequencer {
   startStream: (timeline: Timeline) => void;
   scheduleEdit: (createTimeline: TimelineFactory) => void;
   /**
