@@ -2,9 +2,12 @@ import type { TFunction } from 'i18next';
 import type { Denominator, MetronomeState, Subdivision } from '../types/metronome';
 import { formatGrouping } from '../utils/formatGrouping';
 import { formatMeter } from '../utils/formatMeter';
+import { getItemAt } from '../utils/getItemAt';
 import { isAccentPracticeOn } from './accentPattern';
 import { isFeelApplicable } from './grid';
 import { getSubdivisionCount, getSubdivisionNoteValue } from './subdivision';
+
+const NOTE_NAME_KEYS = ['1', '2', '4', '8', '16', '32', '64'] as const;
 
 /** A trainer that sounds, with the icon and the words of its badge on the home screen. */
 export interface TrainerDescription {
@@ -35,8 +38,8 @@ export function getSubdivisionName(
 ): string {
   const subdivisionCount = getSubdivisionCount({ subdivision, tupletNest: null });
   const { denominator } = getSubdivisionNoteValue(den, subdivisionCount);
-  const noteNames: Record<number, string> = t('meter.noteNames', { returnObjects: true });
-  return t(`meter.subdivision.names.${subdivision}`, { note: noteNames[denominator] });
+  const note = t(`meter.noteNames.${getItemAt(NOTE_NAME_KEYS, Math.log2(denominator))}`);
+  return t(`meter.subdivision.names.${subdivision}`, { note });
 }
 
 /** Returns the meter with its grouping and subdivision. */

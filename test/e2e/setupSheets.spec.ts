@@ -16,6 +16,8 @@ async function pressControl(page: Page, role: 'button' | 'radio' | 'switch', nam
 async function openSheet(page: Page, title: string, overrides?: MetronomeOverrides) {
   await openApp(page, { metronome: createMetronomeState(overrides) });
   await pressControl(page, 'button', title);
+  // A click during the slide can press one element and release on another.
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
 }
 
 function getNumberField(page: Page, name: string) {
@@ -123,6 +125,16 @@ test('acceptance check 11: with no watch, the toggle is disabled and says why', 
 
   await expect(toggle).toBeDisabled();
   await expect(toggle).toContainText('No watch connected');
+});
+
+test('dragging the beat volume to zero leaves only the accents', async ({ page }) => {
+  await openSheet(page, 'Sound & Haptics');
+  const volume = page.getByRole('slider', { name: 'Beat volume' });
+
+  await volume.getByTestId('volume-slider').dragTo(volume.getByText('Beat'));
+  await startFromHome(page);
+
+  expect(getOnsetOffsetsMs(detectOnsets(await readStreamPcm(page, 3)))).toEqual([0, 2000]);
 });
 
 test.describe('on the narrowest phone', () => {

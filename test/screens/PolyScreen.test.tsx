@@ -71,7 +71,7 @@ describe('metric modulation', () => {
   test('previews the new tempo to one decimal', async () => {
     await renderPolySheet({ bpm: 100, modulation: { on: true } });
 
-    expect(screen.getByText('Switches to 66.7 BPM at bar 5')).toBeOnTheScreen();
+    expect(screen.getByText('66.7 BPM from bar 5')).toBeOnTheScreen();
   });
 
   test.each([
@@ -101,7 +101,7 @@ describe('metric modulation', () => {
 
     await reopenSheet();
 
-    expect(screen.getByText('Switches to 160 BPM at bar 5')).toBeOnTheScreen();
+    expect(screen.getByText('160 BPM from bar 5')).toBeOnTheScreen();
   });
 
   test('can be turned on at a tempo where the stored pair is out of range', async () => {
@@ -120,7 +120,7 @@ describe('metric modulation', () => {
 
     await pressControl('switch', 'Metric modulation');
 
-    expect(screen.getByText('Switches to 80 BPM at bar 5')).toBeOnTheScreen();
+    expect(screen.getByText('80 BPM from bar 5')).toBeOnTheScreen();
   });
 
   test('says that it is skipped after a tempo change has put it out of range', async () => {

@@ -37,7 +37,7 @@ describe('tempo build', () => {
     await typeStepperValue('Target', '75');
 
     expect(screen.getByRole('switch', { name: 'Tempo build (down)' })).toHaveTextContent(
-      /120 → 75 · reached at bar 4/,
+      /120 → 75 by bar 4/,
     );
     expect(getStepperField('Step')).toHaveDisplayValue('−20');
   });

@@ -17,6 +17,8 @@ import { TupletNestFields } from './TupletNestFields';
 
 /** Fits the longest word of a caption, "quintuplet". */
 const MIN_TILE_WIDTH_EM = 5.7;
+const GLYPH_WIDTH_EM = 5;
+const GLYPH_HEIGHT_EM = 3;
 
 export function SubdivisionCard(): ReactElement {
   const { t } = useTranslation();
@@ -60,8 +62,8 @@ export function SubdivisionCard(): ReactElement {
                   subdivision={subdivision}
                   tupletNest={subdivision === 'nested' ? beat.tupletNest : null}
                   den={beat.den}
-                  width={62}
-                  height={36}
+                  width={GLYPH_WIDTH_EM * fontSize}
+                  height={GLYPH_HEIGHT_EM * fontSize}
                   color={color}
                 />
               )}

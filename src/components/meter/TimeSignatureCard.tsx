@@ -19,7 +19,7 @@ export function TimeSignatureCard(): ReactElement {
         title={t('meter.signature.title')}
         description={t('meter.signature.description', {
           count: meter.num,
-          note: t('meter.signature.beatNotes', { returnObjects: true })[meter.den],
+          note: t(`meter.signature.beatNotes.${meter.den}`),
         })}
       />
       <MeterFields meter={meter} onChange={(nextMeter) => dispatch(setMeter(nextMeter))} />

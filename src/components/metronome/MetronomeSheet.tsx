@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -28,6 +28,9 @@ export function MetronomeSheet({
   const canPin = useLayout().sizeClass !== 'phoneLandscape';
   const isPlaying = useAppSelector(selectIsMetronomePlaying);
   const transportProps = useTransportButton({ kind: 'metronome' });
+  // The sheet starts to slide in with its first card. The others render meanwhile.
+  const cards = Children.toArray(children);
+  const mountedCardCount = useDeferredValue(cards.length, 1);
 
   return (
     <Sheet
@@ -38,7 +41,7 @@ export function MetronomeSheet({
       {canPin && pinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
       <SheetScrollView>
         {!canPin && pinnedContent}
-        {children}
+        {cards.slice(0, mountedCardCount)}
       </SheetScrollView>
     </Sheet>
   );

@@ -14,6 +14,7 @@ import { OptionTile } from '../setup/OptionTile';
 
 /** Fits a tempo of five characters, and keeps a tile over 44 points wide. */
 const MIN_TILE_WIDTH_EM = 4;
+const GLYPH_SIZE_EM = 2.35;
 
 interface NotePickerProps {
   label: string;
@@ -60,7 +61,9 @@ export function NotePicker({
               captionColor={hasResult && !isInRange(resultBpm, BPM_RANGE) ? 'error' : undefined}
               isSelected={note === value}
               onPress={() => onChange(note)}
-              renderGlyph={(color) => <NoteGlyph note={note} size={28} color={color} />}
+              renderGlyph={(color) => (
+                <NoteGlyph note={note} size={GLYPH_SIZE_EM * fontSize} color={color} />
+              )}
             />
           );
         })}

@@ -32,6 +32,6 @@ export function FeatureCard({ diagram, children, ...rowProps }: FeatureCardProps
 }
 
 const styles = StyleSheet.create({
-  dimmed: { opacity: 0.4 },
+  dimmed: { opacity: 0.5 },
   controls: { gap: SPACING.sm },
 });

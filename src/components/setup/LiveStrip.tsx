@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useAppSelector } from '../../state/hooks';
 import { selectMetronome } from '../../state/slices/metronomeSlice';
 import { selectDisplayBpm } from '../../state/slices/playbackSlice';
@@ -8,9 +8,9 @@ interface LiveStripProps {
   width: number;
 }
 
-/** The current setup, engraved. It subscribes by itself, so its card does not render on each edit. */
+/** The current setup, engraved. Engraving is deferred, so the tapped control responds first. */
 export function LiveStrip({ width }: LiveStripProps): ReactElement {
-  const metronome = useAppSelector(selectMetronome);
+  const metronome = useDeferredValue(useAppSelector(selectMetronome));
   const bpm = useAppSelector(selectDisplayBpm);
   return <SubdivisionStrip state={{ ...metronome, bpm }} width={width} />;
 }

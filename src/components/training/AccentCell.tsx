@@ -36,14 +36,14 @@ export const AccentCell = memo(function AccentCell({
   function renderLabel(): ReactElement {
     if (syllable !== null) {
       return (
-        <AppText variant="numeralSmall" color={color} maxScale={1.3}>
+        <AppText variant="numeralSmall" color={color} maxScale={1.15}>
           {syllable}
         </AppText>
       );
     }
     if (subdivisionCount > MAX_DOTTED_NOTE_COUNT) {
       return (
-        <AppText variant="caption" color={color} maxScale={1.3}>
+        <AppText variant="caption" color={color} maxScale={1.15}>
           {subdivisionIndex + 1}
         </AppText>
       );

@@ -1,10 +1,18 @@
 export const meter = {
-  noteNames: { 1: 'Whole', 2: 'Half', 4: 'Quarter', 8: '8th', 16: '16th', 32: '32nd', 64: '64th' },
+  noteNames: {
+    '1': 'Whole',
+    '2': 'Half',
+    '4': 'Quarter',
+    '8': '8th',
+    '16': '16th',
+    '32': '32nd',
+    '64': '64th',
+  },
   signature: {
     title: 'Time signature',
     description_one: '{{count}} {{note}} note in each bar',
     description_other: '{{count}} {{note}} notes in each bar',
-    beatNotes: { 1: 'whole', 2: 'half', 4: 'quarter', 8: 'eighth', 16: 'sixteenth' },
+    beatNotes: { '1': 'whole', '2': 'half', '4': 'quarter', '8': 'eighth', '16': 'sixteenth' },
     common: 'Common meters',
     numerator: 'Beats',
     denominator: 'Beat note',

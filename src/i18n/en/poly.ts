@@ -13,7 +13,7 @@ export const poly = {
   },
   modulation: {
     title: 'Metric modulation',
-    description: 'Switches to {{bpm}} BPM at bar {{barNumber}}',
+    description: '{{bpm}} BPM from bar {{barNumber}}',
     outOfRange: 'The new tempo is out of range',
     fromNote: 'Old pulse',
     toNote: 'New pulse',

@@ -11,7 +11,7 @@ export const training = {
   build: {
     title: 'Tempo build',
     downwardTitle: 'Tempo build (down)',
-    description: '{{startBpm}} → {{targetBpm}} · reached at bar {{barNumber}}',
+    description: '{{startBpm}} → {{targetBpm}} by bar {{barNumber}}',
     atTarget: 'Already at the target tempo',
     step: 'Step',
     interval: 'Interval',

@@ -1,11 +1,19 @@
 import type { Translation } from '../Translation';
 
 export const meter: Translation<'meter'> = {
-  noteNames: { 1: '全', 2: '2分', 4: '4分', 8: '8分', 16: '16分', 32: '32分', 64: '64分' },
+  noteNames: {
+    '1': '全',
+    '2': '2分',
+    '4': '4分',
+    '8': '8分',
+    '16': '16分',
+    '32': '32分',
+    '64': '64分',
+  },
   signature: {
     title: '拍子',
     description: '1小節に{{note}}が{{count}}拍',
-    beatNotes: { 1: '全音符', 2: '2分音符', 4: '4分音符', 8: '8分音符', 16: '16分音符' },
+    beatNotes: { '1': '全音符', '2': '2分音符', '4': '4分音符', '8': '8分音符', '16': '16分音符' },
     common: 'よく使う拍子',
     numerator: '拍の数',
     denominator: '1拍の音符',
