@@ -36,6 +36,7 @@ export function getSubdivisionName(
   den: Denominator,
   t: TFunction,
 ): string {
+  if (subdivision === 'nested') return t('meter.subdivision.names.nested');
   const subdivisionCount = getSubdivisionCount({ subdivision, tupletNest: null });
   const { denominator } = getSubdivisionNoteValue(den, subdivisionCount);
   const note = t(`meter.noteNames.${getItemAt(NOTE_NAME_KEYS, Math.log2(denominator))}`);

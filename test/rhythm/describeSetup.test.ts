@@ -1,5 +1,10 @@
 import { i18n } from '../../src/i18n';
-import { describeMeter, describeTrainers } from '../../src/rhythm/describeSetup';
+import {
+  describeMeter,
+  describeTrainers,
+  getSubdivisionName,
+} from '../../src/rhythm/describeSetup';
+import { type Denominator, SUBDIVISIONS } from '../../src/types/metronome';
 import { createMetronomeState, type MetronomeOverrides } from '../support/createMetronomeState';
 
 const t = i18n.getFixedT('en');
@@ -29,4 +34,37 @@ test.each<[MetronomeOverrides, string[]]>([
   const trainers = describeTrainers(createMetronomeState(overrides), t);
 
   expect(trainers.map(({ label }) => label)).toEqual(expected);
+});
+
+test.each<[Denominator, string[]]>([
+  [
+    1,
+    [
+      'Whole',
+      'Half',
+      'Half triplet',
+      'Quarter',
+      'Quarter quintuplet',
+      'Quarter sextuplet',
+      'Quarter septuplet',
+      'Nested',
+    ],
+  ],
+  [
+    16,
+    [
+      '16th',
+      '32nd',
+      '32nd triplet',
+      '64th',
+      '64th quintuplet',
+      '64th sextuplet',
+      '64th septuplet',
+      'Nested',
+    ],
+  ],
+])('names every subdivision where den is %d', (den, expectedNames) => {
+  const names = SUBDIVISIONS.map((subdivision) => getSubdivisionName(subdivision, den, t));
+
+  expect(names).toEqual(expectedNames);
 });
