@@ -10,6 +10,7 @@ import type { Exercise } from '../../types/exercise';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { ExerciseCard } from './ExerciseCard';
+import { ExerciseProgress } from './ExerciseProgress';
 import { ExerciseRow } from './ExerciseRow';
 
 interface ExerciseBrowserProps {
@@ -77,6 +78,12 @@ export function ExerciseBrowser({
           >
             {notice}
             {selectedExercise && <ExerciseCard exercise={selectedExercise} layout={cardLayout} />}
+            {selectedExercise && !cardLayout.isCompact && (
+              <ExerciseProgress
+                exerciseId={selectedExercise.id}
+                width={cardPaneWidth - 2 * CARD_MARGIN}
+              />
+            )}
           </ScrollView>
         </View>
       </View>

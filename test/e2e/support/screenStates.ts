@@ -105,6 +105,7 @@ export const SCREEN_STATES: ScreenState[] = [
       await app.press('home.sheets.Meter');
       await app.choose('meter.subdivision.names.nested');
       await app.typeNumber('meter.subdivision.outer', '32');
+      await app.page.getByRole('alert').scrollIntoViewIfNeeded();
     },
   },
   { name: 'training-off', open: openSheet('Training') },
