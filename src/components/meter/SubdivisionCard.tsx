@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
 import { useTextStyle } from '../../hooks/useTextStyle';
@@ -24,11 +24,9 @@ export function SubdivisionCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { fontSize } = useTextStyle('captionBold');
-  const beat = useMetronomeSelector(({ den, subdivision, tupletNest }) => ({
-    den,
-    subdivision,
-    tupletNest,
-  }));
+  const beat = useMetronomeSelector(({ subdivision, tupletNest }) => ({ subdivision, tupletNest }));
+  // A new denominator engraves all eight glyphs, which must not delay the tapped control.
+  const den = useDeferredValue(useMetronomeSelector((state) => state.den));
   const noteCount = useMetronomeSelector((state) => getGrid(state).subdivisionCount);
   const description =
     noteCount === getSubdivisionCount(beat)
@@ -49,7 +47,7 @@ export function SubdivisionCard(): ReactElement {
         gap={6}
       >
         {SUBDIVISIONS.map((subdivision) => {
-          const name = getSubdivisionName(subdivision, beat.den, t);
+          const name = getSubdivisionName(subdivision, den, t);
           return (
             <OptionTile
               key={subdivision}
@@ -61,7 +59,7 @@ export function SubdivisionCard(): ReactElement {
                 <SubdivisionGlyph
                   subdivision={subdivision}
                   tupletNest={subdivision === 'nested' ? beat.tupletNest : null}
-                  den={beat.den}
+                  den={den}
                   width={GLYPH_WIDTH_EM * fontSize}
                   height={GLYPH_HEIGHT_EM * fontSize}
                   color={color}

@@ -6,6 +6,7 @@ import type { BeatLayer } from '../../types/timeline';
 import { DiagramNumber } from '../setup/DiagramNumber';
 
 const BAR_GAP = 3;
+const DOT_SIZE = 4;
 const MIN_NUMBERED_BAR_WIDTH = 20;
 const MIN_DOTTED_BEAT_WIDTH = 16;
 
@@ -25,7 +26,8 @@ export function PolymeterBars({
 }: PolymeterBarsProps): ReactElement {
   const { colors } = useTheme();
   const barCount = Math.ceil((width - BAR_GAP) / barWidth);
-  const dotCount = barWidth / beatCount >= MIN_DOTTED_BEAT_WIDTH ? beatCount - 1 : 0;
+  const beatWidth = barWidth / beatCount;
+  const dotCount = beatWidth >= MIN_DOTTED_BEAT_WIDTH ? beatCount - 1 : 0;
 
   return (
     <View style={[styles.row, { width }]}>
@@ -34,11 +36,19 @@ export function PolymeterBars({
           key={barIndex}
           style={[styles.bar, { width: barWidth - BAR_GAP, backgroundColor: colors[layer] }]}
         >
-          {barWidth >= MIN_NUMBERED_BAR_WIDTH && (
-            <DiagramNumber color="surface">{barIndex + 1}</DiagramNumber>
-          )}
+          <View style={dotCount > 0 ? styles.firstBeat : styles.wholeBar}>
+            {barWidth >= MIN_NUMBERED_BAR_WIDTH && (
+              <DiagramNumber color="surface">{barIndex + 1}</DiagramNumber>
+            )}
+          </View>
           {Array.from({ length: dotCount }, (_, dotIndex) => (
-            <View key={dotIndex} style={[styles.dot, { backgroundColor: colors.surface }]} />
+            <View
+              key={dotIndex}
+              style={[
+                styles.dot,
+                { left: (dotIndex + 1) * beatWidth, backgroundColor: colors.surface },
+              ]}
+            />
           ))}
         </View>
       ))}
@@ -51,9 +61,17 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-around',
     height: 26,
     borderRadius: 7,
   },
-  dot: { width: 4, height: 4, borderRadius: RADIUS.pill },
+  wholeBar: { flex: 1, alignItems: 'center' },
+  firstBeat: { width: MIN_DOTTED_BEAT_WIDTH, alignItems: 'center' },
+  // Every mark has the same offset from its onset, so simultaneous beats line up across the rows.
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    marginLeft: (MIN_DOTTED_BEAT_WIDTH - DOT_SIZE) / 2,
+    borderRadius: RADIUS.pill,
+  },
 });

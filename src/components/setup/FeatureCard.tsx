@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Card } from '../common/Card';
@@ -18,6 +18,9 @@ interface FeatureCardProps {
 }
 
 export function FeatureCard({ diagram, children, ...rowProps }: FeatureCardProps): ReactElement {
+  // The switch responds before the controls mount.
+  const areControlsMounted = useDeferredValue(rowProps.isOn) && rowProps.isOn;
+
   return (
     <Card>
       <ToggleRow {...rowProps} />
@@ -26,7 +29,7 @@ export function FeatureCard({ diagram, children, ...rowProps }: FeatureCardProps
           {diagram}
         </View>
       )}
-      {rowProps.isOn && <View style={styles.controls}>{children}</View>}
+      {areControlsMounted && <View style={styles.controls}>{children}</View>}
     </Card>
   );
 }
