@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeferredMount } from '../components/common/DeferredMount';
 import { BeatLevelsCard } from '../components/meter/BeatLevelsCard';
 import { GroupingCard } from '../components/meter/GroupingCard';
 import { MeterPreview } from '../components/meter/MeterPreview';
@@ -11,8 +12,10 @@ export function MeterScreen(): ReactElement {
     <MetronomeSheet name="Meter" pinnedContent={<MeterPreview />}>
       <TimeSignatureCard />
       <SubdivisionCard />
-      <GroupingCard />
-      <BeatLevelsCard />
+      <DeferredMount>
+        <GroupingCard />
+        <BeatLevelsCard />
+      </DeferredMount>
     </MetronomeSheet>
   );
 }

@@ -44,6 +44,7 @@ export function PresetsScreen(): ReactElement {
         data={presets}
         extraData={expandedId}
         initialNumToRender={4}
+        maxToRenderPerBatch={2}
         windowSize={5}
         // Android dismisses the header's name dialog if the keyboard pushes the header out of view.
         removeClippedSubviews={false}

@@ -57,6 +57,8 @@ export function LogPage<Row extends { key: string } | { id: string }>({
               data={rows}
               renderItem={renderRow}
               ListHeaderComponent={isTwoColumn ? null : overviewColumn}
+              initialNumToRender={5}
+              maxToRenderPerBatch={3}
               windowSize={5}
               style={styles.list}
               contentContainerStyle={[styles.content, isTwoColumn && styles.secondColumn]}

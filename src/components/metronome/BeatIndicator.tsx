@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsMetronomeCountIn } from '../../hooks/useIsMetronomeCountIn';
@@ -27,7 +27,8 @@ export function BeatIndicator({ width, rowHeight }: BeatIndicatorProps): ReactEl
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const metronome = useAppSelector(selectMetronome);
+  // Mounting the cells of a longer bar must not delay the control that changed the meter.
+  const metronome = useDeferredValue(useAppSelector(selectMetronome));
   const isCountIn = useIsMetronomeCountIn();
 
   const levels = isCountIn

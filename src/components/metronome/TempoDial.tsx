@@ -1,12 +1,11 @@
-import { type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { BPM_RANGE } from '../../constants/limits';
-import { useTempoGesture } from '../../hooks/useTempoGesture';
+import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
 import { formatBpm, getFeltTempo } from '../../rhythm/tempo';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectMetronome, setBpm } from '../../state/slices/metronomeSlice';
+import { setBpm } from '../../state/slices/metronomeSlice';
 import { selectDisplayBpm } from '../../state/slices/playbackSlice';
 import { Adjustable } from '../common/Adjustable';
 import { Icon } from '../common/Icon';
@@ -14,6 +13,7 @@ import { NumberInput } from '../common/NumberInput';
 import { DialCaption } from './DialCaption';
 import { DialFace } from './DialFace';
 import { TempoCaption } from './TempoCaption';
+import { TempoTouchArea } from './TempoTouchArea';
 
 const MIN_SIZE_WITH_CHEVRONS = 210;
 
@@ -27,10 +27,8 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const bpm = useAppSelector(selectDisplayBpm);
-  const feltTempo = getFeltTempo(useAppSelector(selectMetronome), bpm);
+  const feltTempo = useMetronomeSelector((metronome) => getFeltTempo(metronome, bpm));
   const inputRef = useRef<TextInput>(null);
-  const openKeypad = useCallback(() => inputRef.current?.focus(), []);
-  const gesture = useTempoGesture(openKeypad);
 
   const bpmText = formatBpm(bpm);
   const fontSize = size * (bpmText.length > 3 ? 0.29 : 0.39);
@@ -54,7 +52,7 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
           name={t('common.tempo')}
           valueText={`${bpmText} BPM`}
           onStep={onStep}
-          onActivate={openKeypad}
+          onActivate={() => inputRef.current?.focus()}
         >
           <NumberInput
             ref={inputRef}
@@ -73,10 +71,7 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
           {hasChevrons && <Icon name="chevron-down" size={16} color="textMuted" />}
         </View>
       </View>
-      {/* Takes the touches, so that a drag on the number does not focus the field. */}
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <TempoTouchArea inputRef={inputRef} />
     </View>
   );
 }

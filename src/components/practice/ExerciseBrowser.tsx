@@ -7,6 +7,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { usePlayingExerciseId } from '../../hooks/usePlayingExerciseId';
 import { CARD_MARGIN, usePracticeLayout } from '../../hooks/usePracticeLayout';
 import type { Exercise } from '../../types/exercise';
+import { DeferredMount } from '../common/DeferredMount';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { ExerciseCard } from './ExerciseCard';
@@ -79,10 +80,12 @@ export function ExerciseBrowser({
             {notice}
             {selectedExercise && <ExerciseCard exercise={selectedExercise} layout={cardLayout} />}
             {selectedExercise && !cardLayout.isCompact && (
-              <ExerciseProgress
-                exerciseId={selectedExercise.id}
-                width={cardPaneWidth - 2 * CARD_MARGIN}
-              />
+              <DeferredMount>
+                <ExerciseProgress
+                  exerciseId={selectedExercise.id}
+                  width={cardPaneWidth - 2 * CARD_MARGIN}
+                />
+              </DeferredMount>
             )}
           </ScrollView>
         </View>

@@ -2,6 +2,12 @@ import type { Page } from '@playwright/test';
 import { i18n } from '../../../src/i18n';
 import type { Language } from '../../../src/types/language';
 
+/** Runs in the page. A click during a sheet's slide can miss its control. */
+function areSheetsAtRest() {
+  const sheets = [...document.querySelectorAll('[role=dialog]')];
+  return sheets.every((sheet) => sheet.getBoundingClientRect().bottom <= window.innerHeight);
+}
+
 /** Finds controls by translation key, so that the same steps work in both languages. */
 export function createDriver(page: Page, language: Language) {
   const t = i18n.getFixedT(language);
@@ -11,7 +17,10 @@ export function createDriver(page: Page, language: Language) {
   return {
     page,
     t,
-    press: (key, options = {}) => getControl('button', key, options).click(),
+    async press(key, options = {}) {
+      await getControl('button', key, options).click();
+      await page.waitForFunction(areSheetsAtRest);
+    },
     choose: (key, options = {}) => getControl('radio', key, options).click(),
     toggle: (key) => getControl('switch', key).click(),
     fill: (key, text) => getControl('textbox', key).fill(text),
