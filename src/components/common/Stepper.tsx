@@ -107,8 +107,14 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
-  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // No child has `flexGrow`: unlike CSS, Yoga would widen the stepper to its parent's full width.
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.control,
+  },
+  value: { flexDirection: 'row', alignItems: 'center' },
   input: { minHeight: MIN_TARGET_SIZE },
   inputBeforeUnit: { textAlign: 'right' },
   unit: { minWidth: 30, marginLeft: 3, marginTop: 7 },

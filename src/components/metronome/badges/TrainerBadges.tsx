@@ -83,9 +83,9 @@ export function TrainerBadges(): ReactElement {
   ].filter(Boolean);
 
   return (
-    <View style={styles.row}>
+    <View style={styles.container}>
       {badges.length > 0 ? (
-        badges
+        <View style={styles.row}>{badges}</View>
       ) : (
         <AppText variant="caption" color="textMuted" align="center">
           {t('home.dialHint')}
@@ -96,13 +96,6 @@ export function TrainerBadges(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-    marginBottom: 2,
-    minHeight: MIN_TARGET_SIZE,
-  },
+  container: { justifyContent: 'center', marginBottom: 2, minHeight: MIN_TARGET_SIZE },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
 });
