@@ -5,6 +5,7 @@ import { useAppStore } from '../state/hooks';
 import { setBpm } from '../state/slices/metronomeSlice';
 import { selectDisplayBpm } from '../state/slices/playbackSlice';
 import type { AppStore } from '../state/store';
+import { commitNumberDraft } from '../utils/numberDraft';
 
 function createTempoGesture(store: AppStore, onTap: () => void): ComposedGesture {
   // The worklets plugin copies the variables that a gesture callback captures, so the callbacks
@@ -18,6 +19,7 @@ function createTempoGesture(store: AppStore, onTap: () => void): ComposedGesture
     .runOnJS(true)
     .minDistance(1)
     .onBegin(({ absoluteY }) => {
+      commitNumberDraft();
       drag.startBpm = Math.round(selectDisplayBpm(store.getState()));
       drag.startY = absoluteY;
       drag.bpm = drag.startBpm;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectPlaybackSource, startPlayback, stopPlayback } from '../state/slices/playbackSlice';
 import type { PlaybackSource } from '../types/playback';
 import { isDeepEqual } from '../utils/isDeepEqual';
+import { commitNumberDraft } from '../utils/numberDraft';
 
 const LABEL_KEYS = {
   metronome: { start: 'common.start', stop: 'common.stop' },
@@ -25,8 +25,8 @@ export function useTransportButton(source: PlaybackSource): TransportButtonProps
   const labelKeys = LABEL_KEYS[source.kind];
 
   function startSource(): void {
-    // Blurring commits a half-typed number.
-    Keyboard.dismiss();
+    // TalkBack presses a button without the touch-down that commits a typed tempo.
+    commitNumberDraft();
     dispatch(startPlayback(source));
   }
 

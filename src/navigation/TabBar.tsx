@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -17,6 +17,11 @@ const TAB_ICONS = {
   LogTab: 'bar-chart',
   SettingsTab: 'settings',
 } as const;
+
+// iOS has no trait for `tablist` or `tab`. VoiceOver reads the buttons inside a `tabbar` as tabs.
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
       style={[
         placementStyle,
         {
@@ -55,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => openTab(route.key, tabName)}

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { renderTimeline } from '../services/audio/support/timelines';
+import { openTab } from '../support/controlSteps';
 import { detectOnsets, getOnsetOffsetsMs } from '../support/detectOnsets';
-import { openCategory, openPracticeTab } from '../support/practiceSteps';
+import { openCategory } from '../support/practiceSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function playFlam() {
@@ -27,7 +28,7 @@ function sumCategoryCounts() {
 test('acceptance check 7: the library lists 55 exercises', async () => {
   await renderApp();
 
-  await openPracticeTab();
+  await openTab('Practice');
 
   expect(screen.getByRole('radio', { name: 'All 55' })).toBeChecked();
   expect(sumCategoryCounts()).toBe(55);
@@ -35,7 +36,7 @@ test('acceptance check 7: the library lists 55 exercises', async () => {
 
 test('acceptance check 7: the rudiment filter lists 40', async () => {
   const { user } = await renderApp();
-  await openPracticeTab();
+  await openTab('Practice');
 
   await user.press(screen.getByRole('radio', { name: 'Rudiments 40' }));
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/controlSteps';
 import { getTempoField } from '../support/metronomeSteps';
 import { advanceTime } from '../support/renderApp';
 import {
   getScheduledOnsetsMs,
   getScheduledSounds,
   playMetronome,
-  pressControl,
   renderSheet,
   typeStepperValue,
 } from '../support/sheetSteps';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SettingsScreen } from '../../src/screens/SettingsScreen';
 import { FORMAT_1_VALUES, PRESETS_KEY } from '../fixtures/userData';
+import { openTab } from '../support/controlSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 jest.mock('../../src/screens/SettingsScreen');
@@ -16,7 +17,7 @@ beforeEach(() => {
 async function failRenderWhilePlaying() {
   const app = await renderApp({ storedValues: FORMAT_1_VALUES });
   await app.user.press(screen.getByRole('button', { name: 'Start' }));
-  await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   return app;
 }
 

@@ -10,6 +10,7 @@ import {
   PRESETS_KEY,
   SETTINGS_KEY,
 } from '../fixtures/userData';
+import { getTab } from '../support/controlSteps';
 import { renderApp } from '../support/renderApp';
 
 function setDeviceLanguage(languageCode: string | null) {
@@ -36,13 +37,13 @@ test.each([
 
   await renderApp();
 
-  expect(screen.getByRole('tab', { name })).toBeOnTheScreen();
+  expect(getTab(name)).toBeOnTheScreen();
 });
 
 test('prefers the stored language to the device language', async () => {
   await renderApp({ settings: { language: 'ja' } });
 
-  expect(screen.getByRole('tab', { name: '設定' })).toBeOnTheScreen();
+  expect(getTab('設定')).toBeOnTheScreen();
 });
 
 test.each(['inactive', 'background'] as const)(

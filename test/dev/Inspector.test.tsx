@@ -3,6 +3,7 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import { App } from '../../App';
 import { Inspector } from '../../dev/inspector/Inspector';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { waitUntilLaunched } from '../support/controlSteps';
 
 jest.mock('expo-dev-client', () => ({ registerDevMenuItems: jest.fn() }));
 
@@ -14,7 +15,7 @@ async function renderInspector() {
       <App services={services} />
     </Inspector>,
   );
-  await screen.findAllByRole('tab');
+  await waitUntilLaunched();
   return { services, user: userEvent.setup() };
 }
 

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { LogEntry } from '../../src/types/userData';
 import { createLogEntry } from '../fixtures/userData';
+import { getTab } from '../support/controlSteps';
 import { fillField, pressButton, renderLogTab } from '../support/logSteps';
 import { setWindowSize } from '../support/setWindowSize';
 
@@ -83,6 +84,6 @@ test("Practise opens the exercise's card", async () => {
 
   await pressButton('Practise');
 
-  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  expect(getTab('Practice')).toBeSelected();
   expect(screen.getByRole('heading', { name: 'Flam' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { createLogEntry } from '../fixtures/userData';
 import {
   chooseExercise,
@@ -27,6 +27,16 @@ function pickDate(date: Date) {
       ? (jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0] ?? {})
       : screen.UNSAFE_getByProps({ mode: 'date' }).props;
   act(() => onValueChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date));
+}
+
+if (Platform.OS === 'ios') {
+  test('a tap on a prefilled number selects it, so that typing replaces it', async () => {
+    await openSavedEntry();
+
+    fireEvent(screen.getByLabelText('Highest BPM'), 'focus');
+
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 3);
+  });
 }
 
 describe('saving', () => {

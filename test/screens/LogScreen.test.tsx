@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleData } from '../../dev/sampleData/createSampleData';
 import { createLogEntry, JANUARY_LOG_KEY } from '../fixtures/userData';
+import { getTab } from '../support/controlSteps';
 import { pressButton, renderLogTab } from '../support/logSteps';
 import { advanceTime } from '../support/renderApp';
 import { setWindowSize } from '../support/setWindowSize';
@@ -19,7 +20,7 @@ test('the empty state leads to Practice', async () => {
 
   await pressButton('Go to Practice');
 
-  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  expect(getTab('Practice')).toBeSelected();
 });
 
 test('an unreadable log shows Retry in place of the empty state', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/controlSteps';
 import type { MetronomeOverrides } from '../support/createMetronomeState';
 import { advanceTime } from '../support/renderApp';
 import {
   getScheduledOnsetsMs,
   getStepperField,
   playMetronome,
-  pressControl,
   renderSheet,
   typeStepperValue,
 } from '../support/sheetSteps';

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getButton, openTab } from '../support/controlSteps';
 import { createMetronomeState } from '../support/createMetronomeState';
-import { getTempoField, tapTempoAt, typeTempo } from '../support/metronomeSteps';
+import { dragTempo, getTempoField, tapTempoAt, typeTempo } from '../support/metronomeSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { setWindowSize } from '../support/setWindowSize';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 describe('tempo input', () => {
   test.each([
@@ -84,13 +81,7 @@ describe('tempo input', () => {
   ])('a drag of %d pt upward gives %s', async (travel, expectedText) => {
     await renderApp();
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId('tempo-drag'), [
-        { state: State.BEGAN, absoluteY: 400 },
-        { state: State.ACTIVE, absoluteY: 399 },
-        { state: State.ACTIVE, absoluteY: 400 - travel },
-      ]),
-    );
+    dragTempo(travel);
 
     expect(getTempoField()).toHaveDisplayValue(expectedText);
   });
@@ -195,7 +186,7 @@ describe('playback', () => {
   test('can be stopped from another tab', async () => {
     const { user, services } = await renderApp();
     await user.press(getButton('Start'));
-    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await openTab('Settings');
 
     await user.press(getButton('Stop'));
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { getButton, openTab } from '../support/controlSteps';
 import { getTempoField, typeTempo } from '../support/metronomeSteps';
-import { openCategory, openPracticeTab } from '../support/practiceSteps';
+import { openCategory } from '../support/practiceSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { setWindowSize } from '../support/setWindowSize';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 describe('an exercise card', () => {
   test('starts at the suggested tempo', async () => {
@@ -84,7 +83,7 @@ describe('an exercise card', () => {
 describe('the favourites filter', () => {
   test('starts with an empty state', async () => {
     const { user } = await renderApp();
-    await openPracticeTab();
+    await openTab('Practice');
 
     await user.press(screen.getByRole('radio', { name: 'Favourites' }));
 
@@ -129,7 +128,7 @@ describe('rotating', () => {
   test('to portrait opens the selected card', async () => {
     setWindowSize(844, 390);
     const { user } = await renderApp();
-    await openPracticeTab();
+    await openTab('Practice');
     await user.press(getButton('Single Stroke Seven'));
 
     setWindowSize(390, 844);

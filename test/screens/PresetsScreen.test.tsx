@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleData } from '../../dev/sampleData/createSampleData';
 import { createPreset } from '../fixtures/userData';
+import { getButton } from '../support/controlSteps';
 import { createMetronomeState } from '../support/createMetronomeState';
 import { openPresetsSheet, pressPresetAction, savePreset } from '../support/presetSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -11,10 +12,6 @@ async function renderSheet(presets = [WALTZ]) {
   const app = await renderApp({ presets });
   await openPresetsSheet();
   return app;
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }
 
 describe('saving', () => {

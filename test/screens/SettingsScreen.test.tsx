@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { FORMAT_1_VALUES, PRESETS_KEY } from '../fixtures/userData';
+import { getTab, openTab } from '../support/controlSteps';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 async function renderSettings(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   return app;
 }
 
@@ -15,7 +16,7 @@ test('applies a language at once', async () => {
 
   await user.press(screen.getByRole('radio', { name: '日本語' }));
 
-  expect(screen.getByRole('tab', { name: '設定' })).toBeOnTheScreen();
+  expect(getTab('設定')).toBeOnTheScreen();
 });
 
 test('keeps the count-in after a relaunch', async () => {

@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { WatchStatus } from '../../src/services/watch/WatchLink';
+import { pressControl } from '../support/controlSteps';
 import type { MetronomeOverrides } from '../support/createMetronomeState';
 import { advanceTime } from '../support/renderApp';
-import {
-  getScheduledSounds,
-  playMetronome,
-  pressControl,
-  renderSheet,
-} from '../support/sheetSteps';
+import { getScheduledSounds, playMetronome, renderSheet } from '../support/sheetSteps';
 
 const renderSoundSheet = (overrides?: MetronomeOverrides) =>
   renderSheet('Sound & Haptics', overrides);
@@ -87,6 +83,15 @@ describe('volume', () => {
     fireEvent(getAccentVolume(), 'accessibilityAction', { nativeEvent: { actionName } });
 
     expect(getAccentVolume()).toHaveAccessibilityValue({ text: expectedText });
+  });
+
+  test("VoiceOver's double tap plays the preview", async () => {
+    const { audioEngine } = await renderSoundSheet();
+
+    fireEvent(getAccentVolume(), 'accessibilityTap');
+    await advanceTime(100);
+
+    expect(getScheduledSounds(audioEngine, 100)).toEqual([[0, 'woodblock-downbeat']]);
   });
 });
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/controlSteps';
 import type { MetronomeOverrides } from '../support/createMetronomeState';
 import {
   getScheduledOnsetsMs,
   getStepperField,
   playMetronome,
-  pressControl,
   renderSheet,
   typeStepperValue,
 } from '../support/sheetSteps';

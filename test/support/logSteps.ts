@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { LogEntry } from '../../src/types/userData';
+import { openTab } from './controlSteps';
 import { advanceTime, renderApp } from './renderApp';
 
 const TRANSITION_MS = 1000;
@@ -11,7 +12,7 @@ export async function renderLogTab(
 ) {
   const app = await renderApp(options);
   jest.setSystemTime(new Date(now));
-  await userEvent.press(screen.getByRole('tab', { name: 'Log' }));
+  await openTab('Log');
   return app;
 }
 

@@ -1,9 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, userEvent } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { type AppSeed, getSeedValues } from './appSeed';
+import { waitUntilLaunched } from './controlSteps';
 
 interface RenderOptions extends AppSeed {
   /** The storage of an earlier render, to relaunch with its contents. */
@@ -25,7 +26,7 @@ export async function renderApp({ storage, fontScale = 1, ...seed }: RenderOptio
       <App services={services} />
     </Profiler>,
   );
-  await screen.findAllByRole('tab');
+  await waitUntilLaunched();
   return { services, onRender, user: userEvent.setup() };
 }
 

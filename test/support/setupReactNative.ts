@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { flushUiThread } from './flushUiThread';
 import { setWindowSize } from './setWindowSize';
@@ -21,6 +22,9 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+
+// React Native's mock of TextInput lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 setUpTests();
 beforeEach(flushUiThread);

@@ -1,13 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { FakeAudioEngine } from '../fakes/createFakeAudioEngine';
+import { pressControl } from './controlSteps';
 import { createMetronomeState, type MetronomeOverrides } from './createMetronomeState';
 import { advanceTime, renderApp } from './renderApp';
-
-type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch';
-
-export async function pressControl(role: ControlRole, name: string) {
-  await userEvent.press(screen.getByRole(role, { name }));
-}
 
 /** Launches the app with `overrides` as its setup, and opens the sheet with that title. */
 export async function renderSheet(title: string, overrides?: MetronomeOverrides) {

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, View, type ViewProps } from 'react-native';
+import { type AccessibilityActionEvent, Platform, View, type ViewProps } from 'react-native';
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+// VoiceOver needs no declared actions, and would list these by their untranslated names.
+const ACTIONS = Platform.select({
+  android: [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }],
+});
 
 interface AdjustableProps extends ViewProps {
   name: string;
@@ -31,6 +34,8 @@ export function Adjustable({
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={handleAction}
+      // Without this, VoiceOver's double tap touches the centre of the view, which moves a slider.
+      onAccessibilityTap={onActivate}
       {...viewProps}
     />
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { commitNumberDraft } from '../../utils/numberDraft';
 
 export interface AppPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,12 +17,20 @@ export interface AppPressableProps extends Omit<PressableProps, 'style'> {
 export function AppPressable({
   style,
   disabled,
+  onPressIn,
   ...pressableProps
 }: AppPressableProps): ReactElement {
+  function handlePressIn(event: GestureResponderEvent): void {
+    // At touch-down, so that `onPress` comes from a render that has the typed value.
+    commitNumberDraft();
+    onPressIn?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPressIn={handlePressIn}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

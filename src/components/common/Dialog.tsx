@@ -51,7 +51,8 @@ export function Dialog({
         style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Card onAccessibilityEscape={onCancel} style={styles.card}>
+          {/* The escape gesture reaches the card only if its children are native subviews. */}
+          <Card collapsable={false} onAccessibilityEscape={onCancel} style={styles.card}>
             <AppText role="heading" variant="heading" maxScale={1.6}>
               {title}
             </AppText>

@@ -4,6 +4,7 @@ import { Keyboard, Platform, StyleSheet, TextInput, type TextInputProps } from '
 import type { Range } from '../../constants/limits';
 import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { subscribeToCommitRequests } from '../../utils/numberDraft';
 import { parseTypedInteger } from '../../utils/parseTypedInteger';
 import { clampToRange, isInRange } from '../../utils/range';
 import { showToast } from '../../utils/showToast';
@@ -17,7 +18,7 @@ interface NumberInputProps extends Pick<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-/** An integer field that is read when it loses focus, and clamped with a toast. */
+/** An integer field that is read when editing ends, and clamped with a toast. */
 export function NumberInput({
   name,
   valueText,
@@ -60,10 +61,19 @@ export function NumberInput({
   });
   useEffect(() => () => commitValidDraft(), []);
 
-  function handleBlur(): void {
+  function endEditing(): void {
     if (draft) commitText(draft);
     setDraft(null);
   }
+
+  const handleCommitRequest = useEffectEvent(() => {
+    endEditing();
+    Keyboard.dismiss();
+  });
+  useEffect(() => {
+    if (!isFocused) return;
+    return subscribeToCommitRequests(() => handleCommitRequest());
+  }, [isFocused]);
 
   return (
     <TextInput
@@ -71,7 +81,7 @@ export function NumberInput({
       value={draft ?? valueText}
       onChangeText={setDraft}
       onFocus={() => setDraft('')}
-      onBlur={handleBlur}
+      onBlur={endEditing}
       inputMode="numeric"
       returnKeyType="done"
       inputAccessoryViewButtonLabel={t('common.done')}

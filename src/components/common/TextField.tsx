@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -33,8 +34,16 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = useTextStyle(textVariant);
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.surfaceInset;
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    // On iOS, `selectTextOnFocus` applies only to `focus()` calls, not to a tap.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus)
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+  }
 
   return (
     <View style={[styles.field, style]}>
@@ -42,12 +51,13 @@ export function TextField({
         {label}
       </AppText>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         allowFontScaling={false}
         disableFullscreenUI
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,

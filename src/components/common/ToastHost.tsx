@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -27,8 +27,16 @@ function ToastCard({ message, tone = 'info', action }: ToastContent): ReactEleme
     action?.onPress();
   }
 
+  // The library's swipe handler claims any touch that moves 2 points, which a finger's tap does.
+  // Both pressables refuse it, and any touch outside the action dismisses the toast instead.
   return (
-    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      cancelable={false}
+      onPressOut={() => Toast.hide()}
+      style={[styles.toast, { backgroundColor: colors.text }]}
+    >
       <Icon name={TONE_ICONS[tone]} color="background" />
       <AppText
         role="alert"
@@ -44,11 +52,12 @@ function ToastCard({ message, tone = 'info', action }: ToastContent): ReactEleme
           label={action.label}
           variant="tonal"
           size="small"
+          cancelable={false}
           onPress={runAction}
           style={styles.action}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -65,6 +74,7 @@ export function ToastHost(): ReactElement {
     <Toast
       type="app"
       config={TOAST_CONFIG}
+      swipeable={false}
       topOffset={insets.top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration }}
     />

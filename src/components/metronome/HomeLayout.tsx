@@ -32,7 +32,11 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
   return (
     <View style={styles.columns}>
       <View style={columnStyle}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
           {!isTwoColumn && beatSection}
           <TempoPanel width={columnWidth} minHeight={layout.minDialSize} />
           {areBadgesBelowDial && <TrainerBadges />}
@@ -44,6 +48,7 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
         <View style={columnStyle}>
           <ScrollView
             alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               contentStyle,
               areBadgesBelowDial ? styles.centered : styles.spread,

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, StyleSheet } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { addTap, getTappedBpm } from '../../rhythm/tapTempo';
@@ -22,19 +22,18 @@ export function TapTempoButton(): ReactElement {
     if (bpm !== null) dispatch(setBpm(bpm));
   }
 
-  // Unlike `onPressIn`, this also runs for a second finger that lands before the first has lifted.
-  function handleTouchDown({ nativeEvent }: GestureResponderEvent): boolean {
+  function handleTouchDown({ nativeEvent }: GestureResponderEvent): void {
     // A busy JS thread does not delay the touch's own timestamp.
     recordTap(nativeEvent.timestamp);
-    return false;
   }
 
   return (
     <AppPressable
       aria-label={t('home.tapTempo')}
-      onStartShouldSetResponderCapture={handleTouchDown}
-      // A screen reader activates the button without a touch.
-      accessibilityActions={[{ name: 'activate' }]}
+      // Unlike `onPressIn`, this also reports a second finger that lands before the first has lifted.
+      onResponderStart={handleTouchDown}
+      // TalkBack activates the button without a touch. VoiceOver simulates one.
+      accessibilityActions={Platform.select({ android: [{ name: 'activate' }] })}
       onAccessibilityAction={() => recordTap(performance.now())}
       style={[styles.button, { backgroundColor: colors.surfaceInset }]}
     >

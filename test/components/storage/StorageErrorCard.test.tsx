@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
 import { FORMAT_1_VALUES, PRESETS_KEY, SETTINGS_KEY } from '../../fixtures/userData';
+import { openTab } from '../../support/controlSteps';
 import { openPresetsSheet } from '../../support/presetSteps';
 import { renderApp } from '../../support/renderApp';
 
@@ -18,9 +19,9 @@ test('replaces the empty state while the presets are corrupt', async () => {
 });
 
 test('advises an update for settings from a newer schema', async () => {
-  const { user } = await renderApp({ storedValues: { [SETTINGS_KEY]: '{"schemaVersion":2}' } });
+  await renderApp({ storedValues: { [SETTINGS_KEY]: '{"schemaVersion":2}' } });
 
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
 
   expect(screen.getByText(/Update the app to open it/)).toBeOnTheScreen();
 });
