@@ -2,7 +2,7 @@ import type { LiveStatus, LiveStatusContent } from '../../src/services/liveStatu
 import type { Unsubscribe } from '../../src/types/subscription';
 import { createEmitter } from '../../src/utils/createEmitter';
 
-export interface LiveStatusUpdate {
+interface LiveStatusUpdate {
   content: LiveStatusContent;
   monotonicMs: number;
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DeferredMount } from '../components/common/DeferredMount';
 import { BeatLevelsCard } from '../components/meter/BeatLevelsCard';
 import { GroupingCard } from '../components/meter/GroupingCard';
 import { MeterPreview } from '../components/meter/MeterPreview';
@@ -12,10 +11,8 @@ export function MeterScreen(): ReactElement {
     <MetronomeSheet name="Meter" pinnedContent={<MeterPreview />}>
       <TimeSignatureCard />
       <SubdivisionCard />
-      <DeferredMount>
-        <GroupingCard />
-        <BeatLevelsCard />
-      </DeferredMount>
+      <GroupingCard />
+      <BeatLevelsCard />
     </MetronomeSheet>
   );
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { Sheet } from '../components/common/Sheet';
-import { SHEET_PADDING } from '../components/common/SheetScrollView';
+import { SHEET_CONTENT_STYLE } from '../components/common/SheetScrollView';
 import { CurrentSetupCard } from '../components/presets/CurrentSetupCard';
 import { PresetNameDialog } from '../components/presets/PresetNameDialog';
 import { PresetRow } from '../components/presets/PresetRow';
@@ -50,7 +50,7 @@ export function PresetsScreen(): ReactElement {
         removeClippedSubviews={false}
         // Otherwise the list takes the first tap on that dialog's buttons to close the keyboard.
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={SHEET_CONTENT_STYLE}
         renderItem={({ item: preset }) => (
           <View style={styles.row}>
             <PresetRow
@@ -97,7 +97,6 @@ export function PresetsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   errorCard: { marginBottom: SPACING.md },
   row: { paddingBottom: SPACING.sm },
 });

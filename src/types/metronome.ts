@@ -33,7 +33,7 @@ export const NOTE_VALUES = [
 export type NoteValue = (typeof NOTE_VALUES)[number];
 
 export const POLY_MODES = ['none', 'rhythm', 'meter'] as const;
-export type PolyMode = (typeof POLY_MODES)[number];
+type PolyMode = (typeof POLY_MODES)[number];
 
 export const SOUND_SETS = ['woodblock', 'beep', 'cowbell', 'claves', 'rim', 'hiHat'] as const;
 export type SoundSet = (typeof SOUND_SETS)[number];

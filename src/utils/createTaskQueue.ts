@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A rejected task does not stop the tasks after it. */
 export function createTaskQueue(): EnqueueTask {

@@ -1,7 +1,7 @@
 import { MAX_PRESET_NAME_LENGTH } from '../constants/limits';
 import { countCodePoints, normalizeText } from './text';
 
-export type PresetNameError = 'empty' | 'tooLong';
+type PresetNameError = 'empty' | 'tooLong';
 
 export function getPresetNameError(typedName: string): PresetNameError | null {
   const nameLength = countCodePoints(normalizeText(typedName));

@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 const WALTZ = createPreset({ name: 'Waltz', state: createMetronomeState({ bpm: 90, num: 3 }) });
 
-async function renderSheet(presets = [WALTZ]) {
+async function renderPresetsSheet(presets = [WALTZ]) {
   const app = await renderApp({ presets });
   await openPresetsSheet();
   return app;
@@ -16,7 +16,7 @@ async function renderSheet(presets = [WALTZ]) {
 
 describe('saving', () => {
   test('uses the suggested name when the field is blank', async () => {
-    await renderSheet();
+    await renderPresetsSheet();
 
     await savePreset('\u3000');
 
@@ -24,7 +24,7 @@ describe('saving', () => {
   });
 
   test('confirms a duplicate under its suffixed name', async () => {
-    await renderSheet();
+    await renderPresetsSheet();
 
     await savePreset('Waltz');
 
@@ -32,7 +32,7 @@ describe('saving', () => {
   });
 
   test('treats emoji and translation syntax in a name as text', async () => {
-    await renderSheet();
+    await renderPresetsSheet();
 
     await savePreset('🥁 R&B {{max}} $t(common.save)');
 
@@ -40,7 +40,7 @@ describe('saving', () => {
   });
 
   test('names the limit for a name of 41 characters', async () => {
-    await renderSheet();
+    await renderPresetsSheet();
 
     await savePreset('あ'.repeat(41));
 
@@ -50,7 +50,7 @@ describe('saving', () => {
   });
 
   test('reports a rejected write instead of confirming it', async () => {
-    const { services } = await renderSheet();
+    const { services } = await renderPresetsSheet();
     services.storage.setRejecting(true);
 
     await savePreset('Warmup');
@@ -62,7 +62,7 @@ describe('saving', () => {
 });
 
 test('opens a preset and returns to the home screen, which names it', async () => {
-  const { user } = await renderSheet();
+  const { user } = await renderPresetsSheet();
 
   await user.press(getButton('Waltz, 90 BPM, 3/4'));
   await advanceTime(500);
@@ -72,7 +72,7 @@ test('opens a preset and returns to the home screen, which names it', async () =
 });
 
 test('renames a preset', async () => {
-  const { user } = await renderSheet();
+  const { user } = await renderPresetsSheet();
 
   await pressPresetAction('Waltz', 'Rename');
   await user.paste(screen.getByLabelText('Preset name'), 'Jazz waltz');
@@ -82,7 +82,7 @@ test('renames a preset', async () => {
 });
 
 test('rejects a blank name on rename', async () => {
-  const { user } = await renderSheet();
+  const { user } = await renderPresetsSheet();
 
   await pressPresetAction('Waltz', 'Rename');
   await user.clear(screen.getByLabelText('Preset name'));
@@ -92,7 +92,7 @@ test('rejects a blank name on rename', async () => {
 });
 
 test('overwrites a preset with the current setup', async () => {
-  await renderSheet();
+  await renderPresetsSheet();
 
   await pressPresetAction('Waltz', 'Overwrite');
 
@@ -110,7 +110,7 @@ test('offers to update the open preset once the setup differs from it', async ()
 });
 
 test.each(['Overwrite', 'Delete'])('undoes %s', async (actionLabel) => {
-  const { user } = await renderSheet();
+  const { user } = await renderPresetsSheet();
 
   await pressPresetAction('Waltz', actionLabel);
   await user.press(getButton('Undo'));
@@ -119,7 +119,7 @@ test.each(['Overwrite', 'Delete'])('undoes %s', async (actionLabel) => {
 });
 
 test('renders only the first rows of 500 presets', async () => {
-  await renderSheet(createSampleData({ presetCount: 500 }).presets);
+  await renderPresetsSheet(createSampleData({ presetCount: 500 }).presets);
 
   expect(screen.getByText('500 presets')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^Actions for/ }).length).toBeLessThan(30);

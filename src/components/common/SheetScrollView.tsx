@@ -1,8 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
 export const SHEET_PADDING = SPACING.lg;
+
+/** The padding of a scroll view or list in a sheet. */
+export const SHEET_CONTENT_STYLE: ViewStyle = {
+  paddingHorizontal: SHEET_PADDING,
+  paddingTop: SPACING.xs,
+  paddingBottom: SPACING.xl,
+};
 
 /** The scrolling column of cards in a sheet. */
 export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
@@ -14,10 +21,5 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SHEET_PADDING,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
-  },
+  content: { ...SHEET_CONTENT_STYLE, gap: SPACING.md },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { CATEGORIES } from '../../data/exerciseLibrary';
+import { groupByCategory } from '../../data/groupByCategory';
 import { searchExercises } from '../../data/searchExercises';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppStore } from '../../state/hooks';
@@ -15,7 +15,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
-import { SHEET_PADDING } from '../common/SheetScrollView';
+import { SHEET_CONTENT_STYLE } from '../common/SheetScrollView';
 import { TextField } from '../common/TextField';
 import { CardSegment } from './CardSegment';
 
@@ -33,13 +33,13 @@ export function ExercisePicker({
   const store = useAppStore();
   const [recentExercises] = useState(() => selectRecentExercises(store.getState()));
   const [query, setQuery] = useState('');
-  const matches = searchExercises(query);
+
   const sections = [
     { key: 'recent', title: t('log.picker.recent'), data: query === '' ? recentExercises : [] },
-    ...CATEGORIES.map(({ id, title }) => ({
-      key: id,
-      title: title[language],
-      data: matches.filter((exercise) => exercise.category === id),
+    ...groupByCategory(searchExercises(query)).map(({ category, exercises }) => ({
+      key: category.id,
+      title: category.title[language],
+      data: exercises,
     })),
   ].filter((section) => section.data.length > 0);
 
@@ -49,7 +49,7 @@ export function ExercisePicker({
       initialNumToRender={16}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={SHEET_CONTENT_STYLE}
       ListHeaderComponent={
         <Card style={styles.searchCard}>
           <TextField
@@ -97,7 +97,6 @@ export function ExercisePicker({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SHEET_PADDING, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   searchCard: { paddingVertical: SPACING.md },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
 
 interface QuantityProps {
-  value: number;
-  unit: string;
+  value: number | string;
+  unit?: string;
   variant: 'numeralLarge' | 'numeral';
 }
 
@@ -15,9 +15,11 @@ export function Quantity({ value, unit, variant }: QuantityProps): ReactElement 
       <AppText variant={variant} maxScale={1.5}>
         {value}
       </AppText>
-      <AppText variant="caption" color="textMuted" maxScale={1.5}>
-        {unit}
-      </AppText>
+      {unit !== undefined && (
+        <AppText variant="caption" color="textMuted" maxScale={1.5}>
+          {unit}
+        </AppText>
+      )}
     </View>
   );
 }

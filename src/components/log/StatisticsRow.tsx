@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../common/AppText';
 import { Quantity } from './Quantity';
 
 interface StatisticsRowProps {
-  statistics: { label: string; value: number; unit: string }[];
+  statistics: { label: string; value: number; unit?: string }[];
 }
 
 /** Headline figures side by side, or one to a line with large text. */
 export function StatisticsRow({ statistics }: StatisticsRowProps): ReactElement {
+  const language = useLanguage();
   const { isLargeText } = useLayout();
 
   return (
@@ -19,13 +21,17 @@ export function StatisticsRow({ statistics }: StatisticsRowProps): ReactElement 
         <View
           key={label}
           accessible
-          aria-label={`${label}: ${value} ${unit}`}
+          aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
           style={isLargeText ? styles.line : styles.column}
         >
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <Quantity value={value} unit={unit} variant={isLargeText ? 'numeral' : 'numeralLarge'} />
+          <Quantity
+            value={value.toLocaleString(language)}
+            unit={unit}
+            variant={isLargeText ? 'numeral' : 'numeralLarge'}
+          />
         </View>
       ))}
     </View>

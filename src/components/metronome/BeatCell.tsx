@@ -13,6 +13,8 @@ import type { SoundingBeat } from '../../types/playbackClock';
 import { BeatLabel } from './BeatLabel';
 
 const DECAY_SECONDS = 0.24;
+/** A cell too narrow for a label needs more colour to be seen. */
+const UNLABELLED_RESTING_INTENSITY = 0.22;
 
 /** Height tells the levels apart where a cell is too narrow for a mark. */
 const HEIGHT_RATIOS: Record<AccentLevel, number> = { accent: 1, normal: 0.7, off: 0.5 };
@@ -50,8 +52,7 @@ export const BeatCell = memo(function BeatCell({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const { fill, content, light } = TONE_COLORS[tone];
-  // A cell too narrow for a label needs more colour to be seen.
-  const restingIntensity = hasLabel || tone === 'silent' ? 0 : 0.22;
+  const restingIntensity = hasLabel || tone === 'silent' ? 0 : UNLABELLED_RESTING_INTENSITY;
 
   // Null during other beats. It stops changing after the decay, so a cell at rest updates no style.
   const intensity = useDerivedValue(() => {

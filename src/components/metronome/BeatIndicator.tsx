@@ -16,6 +16,8 @@ import { AppPressable } from '../common/AppPressable';
 import { BeatRow } from './BeatRow';
 
 const MAX_TAPPABLE_BEAT_COUNT = 8;
+const SECONDARY_HEIGHT_RATIO = 0.6;
+const MIN_SECONDARY_HEIGHT = 32;
 
 interface BeatIndicatorProps {
   width: number;
@@ -62,7 +64,7 @@ export function BeatIndicator({ width, rowHeight }: BeatIndicatorProps): ReactEl
           layer="secondary"
           levels={secondaryLevels}
           width={width}
-          height={Math.max(32, rowHeight * 0.6)}
+          height={Math.max(MIN_SECONDARY_HEIGHT, rowHeight * SECONDARY_HEIGHT_RATIO)}
         />
       )}
     </>

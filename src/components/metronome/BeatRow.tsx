@@ -11,6 +11,9 @@ import { BeatCell, type BeatTone } from './BeatCell';
 import { getBeatTone } from './getBeatTone';
 
 const MIN_LABELLED_CELL_WIDTH = 22;
+const MAX_WIDE_GAP_BEAT_COUNT = 8;
+/** The extra margin before a group, in gaps. */
+const GROUP_MARGIN_RATIO = 1.5;
 
 interface BeatRowProps {
   layer: BeatLayer;
@@ -34,7 +37,7 @@ export function BeatRow({
   const { t } = useTranslation();
   const soundingBeat = useSoundingBeat(layer);
   const isBarMuted = useAppSelector(selectIsBarMuted);
-  const gap = levels.length > 8 ? 2 : 5;
+  const gap = levels.length > MAX_WIDE_GAP_BEAT_COUNT ? 2 : 5;
 
   function getTone(level: AccentLevel, beatIndex: number): BeatTone {
     if (isBarMuted) return 'silent';
@@ -46,7 +49,7 @@ export function BeatRow({
       {levels.map((level, beatIndex) => {
         const slotStyle = [
           styles.slot,
-          beatIndex > 0 && groupStartFlags?.[beatIndex] && { marginLeft: gap * 1.5 },
+          beatIndex > 0 && groupStartFlags?.[beatIndex] && { marginLeft: gap * GROUP_MARGIN_RATIO },
         ];
         const cell = (
           <BeatCell

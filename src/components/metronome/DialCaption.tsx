@@ -8,6 +8,7 @@ import { NoteGlyph } from '../notation/NoteGlyph';
 /** The dial size that has room for a caption at the standard text size. */
 const BASE_DIAL_SIZE = 190;
 const LARGE_DIAL_SIZE = 320;
+const MAX_TEXT_SCALE = 1.3;
 
 interface DialCaptionProps {
   dialSize: number;
@@ -30,7 +31,7 @@ export function DialCaption({
       <AppText
         variant={variant}
         color={color}
-        maxScale={Math.max(1, Math.min(1.3, dialSize / BASE_DIAL_SIZE))}
+        maxScale={Math.max(1, Math.min(MAX_TEXT_SCALE, dialSize / BASE_DIAL_SIZE))}
       >
         {text}
       </AppText>

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -7,6 +7,7 @@ import { useTransportButton } from '../../hooks/useTransportButton';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsMetronomePlaying } from '../../state/slices/playbackSlice';
 import type { MetronomeSheetName } from '../../types/navigation';
+import { DeferredMount } from '../common/DeferredMount';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { SHEET_PADDING, SheetScrollView } from '../common/SheetScrollView';
@@ -29,8 +30,7 @@ export function MetronomeSheet({
   const isPlaying = useAppSelector(selectIsMetronomePlaying);
   const transportProps = useTransportButton({ kind: 'metronome' });
   // The sheet starts to slide in with its first card. The others render meanwhile.
-  const cards = Children.toArray(children);
-  const mountedCardCount = useDeferredValue(cards.length, 1);
+  const [firstCard, ...otherCards] = Children.toArray(children);
 
   return (
     <Sheet
@@ -41,7 +41,8 @@ export function MetronomeSheet({
       {canPin && pinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
       <SheetScrollView>
         {!canPin && pinnedContent}
-        {cards.slice(0, mountedCardCount)}
+        {firstCard}
+        <DeferredMount>{otherCards}</DeferredMount>
       </SheetScrollView>
     </Sheet>
   );

@@ -17,6 +17,12 @@ import { TempoTouchArea } from './TempoTouchArea';
 
 const MIN_SIZE_WITH_CHEVRONS = 210;
 
+// Fractions of the dial's size.
+const FONT_SIZE_RATIOS = { integer: 0.39, decimal: 0.29 };
+const INPUT_WIDTH_RATIO = 0.74;
+const INPUT_HEIGHT_RATIO = 0.47;
+const CAPTION_OVERLAP_RATIO = 0.05;
+
 interface TempoDialProps {
   size: number;
   onStep: (deltaBpm: number) => void;
@@ -31,7 +37,7 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
 
   const bpmText = formatBpm(bpm);
-  const fontSize = size * (bpmText.length > 3 ? 0.29 : 0.39);
+  const fontSize = size * FONT_SIZE_RATIOS[bpmText.includes('.') ? 'decimal' : 'integer'];
   const hasChevrons = size >= MIN_SIZE_WITH_CHEVRONS;
 
   return (
@@ -62,7 +68,12 @@ export function TempoDial({ size, onStep }: TempoDialProps): ReactElement {
             onCommit={(typedBpm) => dispatch(setBpm(typedBpm))}
             style={[
               styles.input,
-              { fontSize, width: size * 0.74, height: size * 0.47, marginVertical: size * -0.05 },
+              {
+                fontSize,
+                width: size * INPUT_WIDTH_RATIO,
+                height: size * INPUT_HEIGHT_RATIO,
+                marginVertical: -size * CAPTION_OVERLAP_RATIO,
+              },
             ]}
           />
         </Adjustable>

@@ -14,7 +14,7 @@ const SPRING_OPTIONS = { mass: 0.5 };
 interface SwipeToDeleteProps {
   onDelete: () => void;
   /** Lets the card ignore presses from the start of a swipe until it is back at rest. */
-  onSlidingChange?: (isSliding: boolean) => void;
+  onSlidingChange: (isSliding: boolean) => void;
   children: ReactNode;
 }
 
@@ -33,8 +33,8 @@ export function SwipeToDelete({
       overshootRight={false}
       animationOptions={SPRING_OPTIONS}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => onSlidingChange?.(true)}
-      onSwipeableClose={() => onSlidingChange?.(false)}
+      onSwipeableOpenStartDrag={() => onSlidingChange(true)}
+      onSwipeableClose={() => onSlidingChange(false)}
       onSwipeableOpen={onDelete}
       renderRightActions={() => (
         <View aria-hidden style={[styles.backdrop, { backgroundColor: colors.error }]}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectLanguage, setLanguage } from '../../state/slices/settingsSlice';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useAppDispatch } from '../../state/hooks';
+import { setLanguage } from '../../state/slices/settingsSlice';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -15,7 +16,7 @@ const LANGUAGE_OPTIONS = [
 export function LanguageCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const language = useAppSelector(selectLanguage);
+  const language = useLanguage();
 
   return (
     <Card>

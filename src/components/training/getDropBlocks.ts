@@ -3,7 +3,7 @@ import type { ClickDrop } from '../../types/metronome';
 
 const MAX_BLOCK_COUNT = 12;
 
-export interface DropBlock {
+interface DropBlock {
   /** A bar number, or a range such as `1–16`. */
   label: string;
   barCount: number;

@@ -1,7 +1,8 @@
+import { chunkItems } from '../../utils/chunkItems';
 import { getItemAt } from '../../utils/getItemAt';
 import type { LocalDate } from '../../utils/localDate';
 
-export const MAX_CHART_POINT_COUNT = 60;
+const MAX_CHART_POINT_COUNT = 60;
 
 export interface ChartPoint {
   date: LocalDate;
@@ -19,10 +20,8 @@ export function getChartPoints(dailyPoints: readonly ChartPoint[]): ChartPoint[]
 
   const innerPoints = points.slice(1, -1);
   const bucketSize = Math.ceil(innerPoints.length / (MAX_CHART_POINT_COUNT - 2));
-  const peakPoints: ChartPoint[] = [];
-  for (let startIndex = 0; startIndex < innerPoints.length; startIndex += bucketSize) {
-    const bucket = innerPoints.slice(startIndex, startIndex + bucketSize);
-    peakPoints.push(bucket.reduce((peak, point) => (point.maxBpm > peak.maxBpm ? point : peak)));
-  }
+  const peakPoints = chunkItems(innerPoints, bucketSize).map((bucket) =>
+    bucket.reduce((peak, point) => (point.maxBpm > peak.maxBpm ? point : peak)),
+  );
   return [getItemAt(points, 0), ...peakPoints, getItemAt(points, -1)];
 }

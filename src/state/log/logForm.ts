@@ -5,7 +5,7 @@ import type { Exercise } from '../../types/exercise';
 import type { LogEntry } from '../../types/userData';
 import type { LocalDate } from '../../utils/localDate';
 import { parseTypedInteger } from '../../utils/parseTypedInteger';
-import { clampToRange } from '../../utils/range';
+import { roundToRange } from '../../utils/range';
 import { normalizeText } from '../../utils/text';
 import { selectExerciseOptions, selectPlayedTotal } from '../slices/practiceSlice';
 import type { RootState } from '../store';
@@ -37,7 +37,7 @@ export function selectPrefilledValues(
   const playedTotal = selectPlayedTotal(state, exercise.id);
   const maxBpm = playedTotal?.highestBpm ?? selectExerciseOptions(state, exercise).bpm;
   const minutes = playedTotal
-    ? clampToRange(Math.round(playedTotal.durationSeconds / secondsInMinute), LOG_MINUTES_RANGE)
+    ? roundToRange(playedTotal.durationSeconds / secondsInMinute, LOG_MINUTES_RANGE)
     : DEFAULT_MINUTES;
   return {
     exerciseId: exercise.id,
