@@ -5,9 +5,9 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ExerciseBrowser } from '../components/practice/ExerciseBrowser';
 import { ExerciseCardList } from '../components/practice/ExerciseCardList';
 import { CATEGORIES, EXERCISES } from '../data/exerciseLibrary';
-import { useCardSelection } from '../hooks/useCardSelection';
+import { useCardSelection } from '../hooks/practice/useCardSelection';
+import { usePracticeLayout } from '../hooks/practice/usePracticeLayout';
 import { useLanguage } from '../hooks/useLanguage';
-import { usePracticeLayout } from '../hooks/usePracticeLayout';
 import type { PracticeStackParams } from '../types/navigation';
 
 export function CategoryScreen({

@@ -2,8 +2,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../components/common/Sheet';
-import { EntrySheet } from '../components/log/EntrySheet';
-import { ExercisePicker } from '../components/log/ExercisePicker';
+import { EntrySheet } from '../components/log/form/EntrySheet';
+import { ExercisePicker } from '../components/log/form/ExercisePicker';
 import { findExercise } from '../data/exerciseLibrary';
 import { useAppStore } from '../state/hooks';
 import {

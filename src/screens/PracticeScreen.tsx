@@ -11,10 +11,10 @@ import { FavoritesNotice } from '../components/practice/FavoritesNotice';
 import { FilterChips } from '../components/practice/FilterChips';
 import { SPACING } from '../constants/theme';
 import { EXERCISES } from '../data/exerciseLibrary';
+import { useCardSelection } from '../hooks/practice/useCardSelection';
+import { type ExerciseFilter, useFilteredExercises } from '../hooks/practice/useFilteredExercises';
+import { usePracticeLayout } from '../hooks/practice/usePracticeLayout';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useCardSelection } from '../hooks/useCardSelection';
-import { type ExerciseFilter, useFilteredExercises } from '../hooks/useFilteredExercises';
-import { usePracticeLayout } from '../hooks/usePracticeLayout';
 
 const APPLIED_EXERCISES = EXERCISES.filter(({ isRudiment }) => !isRudiment);
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useLogFormatters } from '../../hooks/log/useLogFormatters';
+import { useLogLayout } from '../../hooks/log/useLogLayout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
-import { useLogFormatters } from '../../hooks/useLogFormatters';
-import { useLogLayout } from '../../hooks/useLogLayout';
 import type { LogEntry } from '../../types/userData';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
-import { Quantity } from './Quantity';
+import { Quantity } from '../common/Quantity';
 import { RowSummary } from './RowSummary';
 import { RowTag } from './RowTag';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useLogLayout } from '../../hooks/useLogLayout';
+import { useLogLayout } from '../../hooks/log/useLogLayout';
 import { useAppSelector } from '../../state/hooks';
 import { selectStorageStatus } from '../../state/slices/storageSlice';
 import { Screen } from '../common/Screen';

@@ -11,8 +11,8 @@ import type { Exercise } from '../../types/exercise';
 import { AppPressable } from '../common/AppPressable';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { Quantity } from '../common/Quantity';
 import { SectionHeader } from '../common/SectionHeader';
-import { Quantity } from './Quantity';
 import { RowSummary } from './RowSummary';
 
 function PersonalBestRow({ exercise }: { exercise: Exercise }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
-import { useLogLayout } from '../../hooks/useLogLayout';
+import { useLogLayout } from '../../hooks/log/useLogLayout';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { Tile } from '../common/Tile';

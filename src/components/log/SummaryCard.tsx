@@ -9,7 +9,7 @@ import { countStreakDays, getWeekMinutes, sumMinutes } from '../../state/log/log
 import type { Language } from '../../types/language';
 import type { LocalDate } from '../../utils/localDate';
 import { Card } from '../common/Card';
-import { StatisticsRow } from './StatisticsRow';
+import { StatisticsRow } from '../common/StatisticsRow';
 import { WeekChart } from './WeekChart';
 
 /** Japanese calendars start on Sunday, and British ones on Monday. */

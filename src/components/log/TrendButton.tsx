@@ -8,7 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { type EntryGroup, getRecentBpms } from '../../state/log/logDays';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
-import { Quantity } from './Quantity';
+import { Quantity } from '../common/Quantity';
 import { Sparkline } from './Sparkline';
 
 interface TrendButtonProps {

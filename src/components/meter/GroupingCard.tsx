@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { getGroupingSuggestions } from '../../rhythm/grouping';
 import { useAppDispatch } from '../../state/hooks';
 import { setGrouping } from '../../state/slices/metronomeSlice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { formatMeter } from '../../utils/formatMeter';
 import { AppText } from '../common/AppText';
 import { CARD_PADDING } from '../common/Card';

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { getSubdivisionName } from '../../rhythm/describeSetup';
 import { getGrid } from '../../rhythm/grid';

@@ -2,14 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme';
-import { useHomeLayout } from '../../hooks/useHomeLayout';
-import { BeatCard } from './BeatCard';
+import { useHomeLayout } from '../../hooks/metronome/useHomeLayout';
 import { HomeHeader } from './HomeHeader';
 import { SetupCards } from './SetupCards';
 import { SheetButtons } from './SheetButtons';
-import { TempoPanel } from './TempoPanel';
 import { Transport } from './Transport';
 import { TrainerBadges } from './badges/TrainerBadges';
+import { BeatCard } from './beats/BeatCard';
+import { TempoPanel } from './tempo/TempoPanel';
 
 export const HomeLayout = memo(function HomeLayout(): ReactElement {
   const layout = useHomeLayout();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
 import { isSubdivisionTooDense } from '../../rhythm/grid';
 import { useAppSelector } from '../../state/hooks';
 import { selectMetronome } from '../../state/slices/metronomeSlice';

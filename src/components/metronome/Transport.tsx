@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useTransportButton } from '../../hooks/useTransportButton';
+import { useTransportButton } from '../../hooks/playback/useTransportButton';
 import { Button } from '../common/Button';
 import { TapTempoButton } from './TapTempoButton';
 

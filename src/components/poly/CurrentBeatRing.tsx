@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { RADIUS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useSoundingBeat } from '../../hooks/useSoundingBeat';
+import { useSoundingBeat } from '../../hooks/playback/useSoundingBeat';
 import type { BeatLayer } from '../../types/timeline';
 
 const RING_OUTSET = 4;

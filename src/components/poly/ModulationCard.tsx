@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BPM_RANGE } from '../../constants/limits';
-import { useModulationEditor } from '../../hooks/useModulationEditor';
+import { useModulationEditor } from '../../hooks/metronome/useModulationEditor';
 import { getModulatedBpm } from '../../rhythm/modulation';
 import { formatBpm } from '../../rhythm/tempo';
 import { FieldError } from '../common/FieldError';

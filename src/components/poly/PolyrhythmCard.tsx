@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { POLYRHYTHM_RANGE } from '../../constants/limits';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { useAppDispatch } from '../../state/hooks';
 import { updatePoly } from '../../state/slices/metronomeSlice';
 import { StepperRow } from '../common/StepperRow';

@@ -5,7 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { PHRASE_BEATS_PER_BAR } from '../../constants/phrase';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useCountInBeatIndex } from '../../hooks/useCountInBeatIndex';
+import { useCountInBeatIndex } from '../../hooks/playback/useCountInBeatIndex';
 import { AppText } from '../common/AppText';
 
 interface DotProps {

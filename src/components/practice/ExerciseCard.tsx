@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useExerciseTick } from '../../hooks/useExerciseTick';
+import { useExerciseTick } from '../../hooks/playback/useExerciseTick';
+import type { CardLayout } from '../../hooks/practice/usePracticeLayout';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { CardLayout } from '../../hooks/usePracticeLayout';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsExercisePlaying } from '../../state/slices/playbackSlice';
 import { selectExerciseOptions } from '../../state/slices/practiceSlice';

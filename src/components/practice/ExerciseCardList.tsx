@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { CARD_MARGIN, usePracticeLayout } from '../../hooks/usePracticeLayout';
+import { CARD_MARGIN, usePracticeLayout } from '../../hooks/practice/usePracticeLayout';
 import type { Exercise } from '../../types/exercise';
 import { ExerciseCard } from './ExerciseCard';
 

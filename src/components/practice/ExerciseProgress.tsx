@@ -6,8 +6,8 @@ import { selectExerciseGroups } from '../../state/log/logSelectors';
 import { selectPersonalBest } from '../../state/slices/logSlice';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { ExerciseTotalsCard } from '../log/ExerciseTotalsCard';
-import { TempoCard } from '../log/TempoCard';
+import { ExerciseTotalsCard } from '../log/progress/ExerciseTotalsCard';
+import { TempoCard } from '../log/progress/TempoCard';
 
 interface ExerciseProgressProps {
   exerciseId: string;

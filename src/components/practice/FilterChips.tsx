@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import type { ExerciseFilter } from '../../hooks/useFilteredExercises';
-import { usePracticeLayout } from '../../hooks/usePracticeLayout';
+import type { ExerciseFilter } from '../../hooks/practice/useFilteredExercises';
+import { usePracticeLayout } from '../../hooks/practice/usePracticeLayout';
 import type { Exercise } from '../../types/exercise';
 import { Chip } from '../common/Chip';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { usePresetActions } from '../../hooks/usePresetActions';
+import { usePresetActions } from '../../hooks/metronome/usePresetActions';
 import { useAppSelector } from '../../state/hooks';
 import { selectMetronome } from '../../state/slices/metronomeSlice';
 import { selectIsOpenPresetEdited, selectOpenPreset } from '../../state/slices/presetsSlice';

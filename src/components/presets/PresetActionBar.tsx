@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { usePresetActions } from '../../hooks/metronome/usePresetActions';
 import { useLayout } from '../../hooks/useLayout';
-import { usePresetActions } from '../../hooks/usePresetActions';
 import type { Preset } from '../../types/userData';
 import { Button } from '../common/Button';
 

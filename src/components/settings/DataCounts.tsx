@@ -4,7 +4,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectFavoriteIds } from '../../state/slices/favoritesSlice';
 import { selectLogEntries } from '../../state/slices/logSlice';
 import { selectPresets } from '../../state/slices/presetsSlice';
-import { StatisticsRow } from '../log/StatisticsRow';
+import { StatisticsRow } from '../common/StatisticsRow';
 
 export function DataCounts(): ReactElement {
   const { t } = useTranslation();

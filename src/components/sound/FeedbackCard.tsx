@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
-import { useWatchStatus } from '../../hooks/useWatchStatus';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
+import { useWatchStatus } from '../../hooks/playback/useWatchStatus';
 import { useAppDispatch } from '../../state/hooks';
 import { setHapticsPhone, setHapticsWatch, setLiveStatus } from '../../state/slices/metronomeSlice';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
-import { useSoundPreview } from '../../hooks/useSoundPreview';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
+import { useSoundPreview } from '../../hooks/playback/useSoundPreview';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useAppDispatch } from '../../state/hooks';
 import { setSoundSet } from '../../state/slices/metronomeSlice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
-import { useSoundPreview } from '../../hooks/useSoundPreview';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
+import { useSoundPreview } from '../../hooks/playback/useSoundPreview';
 import { useAppDispatch, useAppStore } from '../../state/hooks';
 import { selectMetronome, setVolume } from '../../state/slices/metronomeSlice';
 import { Card } from '../common/Card';

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { toggleAccentCell } from '../../state/slices/metronomeSlice';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
-import { AccentMark } from '../metronome/AccentMark';
+import { AccentMark } from '../metronome/beats/AccentMark';
 import { getCountSyllable } from './getCountSyllable';
 
 /** The notes of a longer tuplet span several rows, so they are numbered. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MIN_TARGET_SIZE } from '../../constants/theme';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { chunkItems } from '../../utils/chunkItems';
 import { CellGrid } from '../setup/CellGrid';
 import { AccentCell } from './AccentCell';

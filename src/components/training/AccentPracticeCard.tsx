@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { getAccentGridSize, isAccentPracticeOn } from '../../rhythm/accentPattern';
 import { useAppDispatch } from '../../state/hooks';
 import { setAccentPractice } from '../../state/slices/metronomeSlice';

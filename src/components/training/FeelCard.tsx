@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SWING_PCT_RANGE } from '../../constants/limits';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { isFeelApplicable } from '../../rhythm/grid';
 import { useAppDispatch } from '../../state/hooks';
 import { setFeel, setSwingPct } from '../../state/slices/metronomeSlice';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { getGrid } from '../../rhythm/grid';
 import { AppText } from '../common/AppText';
 import { getCountSyllable } from './getCountSyllable';

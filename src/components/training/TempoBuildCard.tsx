@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BPM_RANGE, BUILD_STEP_RANGE } from '../../constants/limits';
-import { useMetronomeSelector } from '../../hooks/useMetronomeSelector';
+import { useMetronomeSelector } from '../../hooks/metronome/useMetronomeSelector';
 import { getEarlyBuildEndBarNumber } from '../../rhythm/getEarlyBuildEndBarNumber';
 import { getBuildTargetBarNumber } from '../../rhythm/tempoBuild';
 import { useAppDispatch } from '../../state/hooks';
