@@ -25,11 +25,7 @@ export function PracticeNavigator(): ReactElement {
   return (
     <PracticeStack.Navigator screenOptions={useStackOptions()}>
       <PracticeStack.Screen name="Practice" component={PracticeScreen} />
-      <PracticeStack.Screen
-        name="Category"
-        component={CategoryScreen}
-        getId={({ params }) => params.exerciseId ?? params.categoryId}
-      />
+      <PracticeStack.Screen name="Category" component={CategoryScreen} />
     </PracticeStack.Navigator>
   );
 }

@@ -54,3 +54,18 @@ test('dragging the tempo 80 pt upward adds 10 BPM', async ({ page }) => {
 
   await expect(getTempoField(page)).toHaveValue('130');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap on the dial lets a tempo be typed', async ({ page }) => {
+    await openApp(page);
+    const field = getTempoField(page);
+
+    // The dial's gesture view covers the field.
+    await field.tap({ force: true });
+    await page.keyboard.type('90\n');
+
+    await expect(field).toHaveValue('90');
+  });
+});

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { LogEntry } from '../../src/types/userData';
 import { createLogEntry } from '../fixtures/userData';
-import { getTab } from '../support/controlSteps';
+import { getTab, openTab } from '../support/controlSteps';
 import { fillField, pressButton, renderLogTab } from '../support/logSteps';
 import { setWindowSize } from '../support/setWindowSize';
 
@@ -85,5 +85,17 @@ test("Practise opens the exercise's card", async () => {
   await pressButton('Practise');
 
   expect(getTab('Practice')).toBeSelected();
+  expect(screen.getByRole('heading', { name: 'Flam' })).toBeOnTheScreen();
+});
+
+test('Practise returns to the card after another one of its category was selected', async () => {
+  setWindowSize(844, 390);
+  await openFlamProgress(LOG);
+  await pressButton('Practise');
+  await pressButton(/^Flam accent$/i);
+  await openTab('Log');
+
+  await pressButton('Practise');
+
   expect(screen.getByRole('heading', { name: 'Flam' })).toBeOnTheScreen();
 });

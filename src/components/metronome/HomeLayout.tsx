@@ -42,7 +42,7 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
           {areBadgesBelowDial && <TrainerBadges />}
           {!isTwoColumn && setupSection}
         </ScrollView>
-        <Transport style={paddingStyle} />
+        <Transport isCompact={isCompact && !isTwoColumn} style={paddingStyle} />
       </View>
       {isTwoColumn && (
         <View style={columnStyle}>

@@ -6,16 +6,18 @@ import { Button } from '../common/Button';
 import { TapTempoButton } from './TapTempoButton';
 
 interface TransportProps {
+  /** Lowers the buttons, so that the sheet buttons fit above them on a small phone. */
+  isCompact: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function Transport({ style }: TransportProps): ReactElement {
+export function Transport({ isCompact, style }: TransportProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       <TapTempoButton />
       <Button
         size="large"
-        style={styles.startButton}
+        style={[styles.startButton, isCompact && styles.compactButton]}
         {...useTransportButton({ kind: 'metronome' })}
       />
     </View>
@@ -25,4 +27,5 @@ export function Transport({ style }: TransportProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   startButton: { flex: 1 },
+  compactButton: { minHeight: 54 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import type { ExerciseFilter } from '../../hooks/practice/useFilteredExercises';
 import { usePracticeLayout } from '../../hooks/practice/usePracticeLayout';
+import { useLayout } from '../../hooks/useLayout';
 import type { Exercise } from '../../types/exercise';
 import { Chip } from '../common/Chip';
 
@@ -23,10 +24,15 @@ export function FilterChips({
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   const { isTwoColumn, listWidth, cardPaneWidth } = usePracticeLayout();
+  const { isLargeText } = useLayout();
   const isNarrow = (isTwoColumn ? listWidth : cardPaneWidth) < MIN_REGULAR_WIDTH;
 
   return (
-    <View role="radiogroup" aria-label={t('practice.filterLabel')} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={t('practice.filterLabel')}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
+    >
       {FILTERS.map((filter) => {
         const label = t(`practice.filters.${filter}`, { total: exercisesByFilter[filter].length });
         const icon = filter === 'favorites' ? 'star' : undefined;
@@ -55,4 +61,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
+  largeTextRow: { paddingRight: SPACING.lg },
 });

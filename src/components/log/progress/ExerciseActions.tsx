@@ -15,11 +15,10 @@ export function ExerciseActions({ exercise }: ExerciseActionsProps): ReactElemen
   const navigation = useAppNavigation();
 
   function openCard(): void {
+    const params = { categoryId: exercise.category, exerciseId: exercise.id };
+    // Replaces the tab's stack, because a category that is already open keeps its scroll position.
     navigation.navigate('PracticeTab', {
-      screen: 'Category',
-      params: { categoryId: exercise.category, exerciseId: exercise.id },
-      // Keeps the category list below the card when the tab has not been opened yet.
-      initial: false,
+      state: { routes: [{ name: 'Practice' }, { name: 'Category', params }] },
     });
   }
 
