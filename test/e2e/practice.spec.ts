@@ -69,7 +69,9 @@ test.describe('in the flam category', () => {
 
     await getCard(page, 'Flamacue').scrollIntoViewIfNeeded();
 
-    await expect(page.getByText('Playing · 100 BPM').filter({ visible: true })).toBeInViewport();
+    // The Metronome tab stays mounted behind this one, with a bar of its own.
+    const focusedScreenElements = page.locator(':not([aria-hidden="true"] *)');
+    await expect(page.getByText('Playing · 100 BPM').and(focusedScreenElements)).toBeInViewport();
   });
 
   test('rotating twice returns to the same card', async ({ page }) => {
