@@ -55,7 +55,7 @@ export function BeatLevelsCard(): ReactElement {
               level={level}
               tone={getBeatTone(level, beatIndex)}
               rowHeight={ROW_HEIGHT}
-              hasLabel
+              slotWidth={MIN_TARGET_SIZE}
               soundingBeat={soundingBeat}
             />
           </AppPressable>

@@ -13,6 +13,7 @@ import type { SoundingBeat } from '../../../types/playbackClock';
 import { BeatLabel } from './BeatLabel';
 
 const DECAY_SECONDS = 0.24;
+const MIN_LABELLED_SLOT_WIDTH = 22;
 /** A cell too narrow for a label needs more colour to be seen. */
 const UNLABELLED_RESTING_INTENSITY = 0.22;
 
@@ -34,7 +35,8 @@ interface BeatCellProps {
   level: AccentLevel;
   tone: BeatTone;
   rowHeight: number;
-  hasLabel: boolean;
+  /** The cell's share of the row, including gaps. */
+  slotWidth: number;
   soundingBeat: SharedValue<SoundingBeat | null>;
   testID: string;
 }
@@ -45,13 +47,14 @@ export const BeatCell = memo(function BeatCell({
   level,
   tone,
   rowHeight,
-  hasLabel,
+  slotWidth,
   soundingBeat,
   testID,
 }: BeatCellProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const { fill, content, light } = TONE_COLORS[tone];
+  const hasLabel = slotWidth >= MIN_LABELLED_SLOT_WIDTH;
   const restingIntensity = hasLabel || tone === 'silent' ? 0 : UNLABELLED_RESTING_INTENSITY;
 
   // Null during other beats. It stops changing after the decay, so a cell at rest updates no style.
@@ -66,7 +69,7 @@ export const BeatCell = memo(function BeatCell({
   }));
   // The label switches colour in one step, because a cross-fade passes through an unreadable grey.
   const litLabelStyle = useAnimatedStyle(() => ({ opacity: (intensity.get() ?? 0) > 0.5 ? 1 : 0 }));
-  const labelProps = { beatIndex, level, rowHeight };
+  const labelProps = { beatIndex, level, rowHeight, slotWidth };
 
   return (
     <View

@@ -8,17 +8,26 @@ import { AccentMark } from './AccentMark';
 
 const MIN_ROW_HEIGHT_WITH_MARK = 44;
 const MIN_LARGE_ROW_HEIGHT = 80;
+/** Fits two large digits on one line. */
+const MIN_LARGE_SLOT_WIDTH = 40;
 
 interface BeatLabelProps {
   beatIndex: number;
   level: AccentLevel;
   rowHeight: number;
+  slotWidth: number;
   color: ColorName;
 }
 
 /** A beat's number under its accent mark, or a mute icon. */
-export function BeatLabel({ beatIndex, level, rowHeight, color }: BeatLabelProps): ReactElement {
-  const isLarge = rowHeight >= MIN_LARGE_ROW_HEIGHT;
+export function BeatLabel({
+  beatIndex,
+  level,
+  rowHeight,
+  slotWidth,
+  color,
+}: BeatLabelProps): ReactElement {
+  const isLarge = rowHeight >= MIN_LARGE_ROW_HEIGHT && slotWidth >= MIN_LARGE_SLOT_WIDTH;
   const markSize = isLarge ? 24 : 14;
 
   return (

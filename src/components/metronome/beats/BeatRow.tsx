@@ -10,7 +10,6 @@ import { AppPressable } from '../../common/AppPressable';
 import { BeatCell, type BeatTone } from './BeatCell';
 import { getBeatTone } from './getBeatTone';
 
-const MIN_LABELLED_CELL_WIDTH = 22;
 const MAX_WIDE_GAP_BEAT_COUNT = 8;
 /** The extra margin before a group, in gaps. */
 const GROUP_MARGIN_RATIO = 1.5;
@@ -58,7 +57,7 @@ export function BeatRow({
             level={level}
             tone={getTone(level, beatIndex)}
             rowHeight={height}
-            hasLabel={width / levels.length >= MIN_LABELLED_CELL_WIDTH}
+            slotWidth={width / levels.length}
             soundingBeat={soundingBeat}
           />
         );
