@@ -13,7 +13,7 @@ export const home = {
   countIn: 'Count-in {{barNumber}}/{{countInBars}}',
   increaseTempo: '{{stepBpm}} BPM faster',
   decreaseTempo: '{{stepBpm}} BPM slower',
-  dialHint: 'Slide up or down, or tap to type',
+  dialHint: 'Slide the tempo up or down, or tap it',
   tap: 'Tap',
   tapTempo: 'Tap tempo',
   continueFrom: 'Continue from {{bpm}}',

@@ -48,7 +48,7 @@ export const log = {
     chartSummary:
       'Chart of the highest tempo: {{firstBpm}} BPM on {{firstDate}}, {{lastBpm}} BPM on {{lastDate}}, with a peak of {{peakBpm}} BPM',
     singlePointSummary: 'Chart of the highest tempo: {{lastBpm}} BPM on {{lastDate}}',
-    singlePointHint: 'A second practice day starts the line.',
+    singlePointHint: 'Log a second day to see your trend.',
     gain: '+{{gain}} BPM',
     gainLabel: '{{gain}} BPM faster over this period',
     period: 'Period',
@@ -78,7 +78,7 @@ export const log = {
     nextDay: 'Next day',
     maxBpm: 'Highest BPM',
     minutes: 'Minutes',
-    minutePresets: 'Common lengths',
+    minutePresets: 'Common durations',
     note: 'Note',
     notePlaceholder: 'Optional: how it felt, what to work on next',
     delete: 'Delete session',

@@ -9,7 +9,7 @@ export const meter = {
     '64': '64th',
   },
   signature: {
-    title: 'Time signature',
+    title: 'Meter',
     description_one: '{{count}} {{note}} note in each bar',
     description_other: '{{count}} {{note}} notes in each bar',
     beatNotes: { '1': 'whole', '2': 'half', '4': 'quarter', '8': 'eighth', '16': 'sixteenth' },

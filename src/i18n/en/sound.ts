@@ -14,15 +14,15 @@ export const sound = {
     channels: { accent: 'Accent', beat: 'Beat', sub: 'Subdivision' },
     sliderLabel: '{{name}} volume',
   },
-  phoneHaptics: { title: 'Phone haptics', description: 'Taps each beat, harder on accents' },
+  phoneHaptics: { title: 'Phone haptics', description: 'Vibrates on each beat' },
   watchHaptics: {
     title: 'Watch haptics',
     statuses: {
       notPaired: 'No watch connected',
       appNotInstalled: 'Install Kizami on your watch',
       unreachable: 'Open Kizami on your watch',
-      connected: 'Connected · taps your wrist',
+      connected: 'Connected · vibrates on each beat',
     },
   },
-  liveStatus: { title: 'Live status', description: 'Tempo and meter on the lock screen' },
+  liveStatus: { title: 'Live status', description: 'Tempo on the lock screen' },
 };

@@ -19,7 +19,7 @@ export const storage = {
   unsavedWarning: 'Your latest changes will be lost when the app closes.',
   retry: 'Retry',
   retryFailed: 'That did not work. Nothing has been deleted.',
-  loaded: 'Your {{name}} are back',
+  loaded: 'Your {{name}} are loaded',
   saved: 'Your {{name}} are saved',
   discard: 'Discard',
   discardTitle: 'Discard the unreadable {{name}}?',

@@ -33,7 +33,7 @@ export const training = {
     descriptions: {
       straight: 'Every note is evenly spaced',
       swing: 'Delays the off-beat',
-      shuffle: 'Puts the off-beat on the last triplet',
+      shuffle: 'Triplets without the middle note',
       bounce: 'Delays every second 16th',
     },
     amount: 'Swing amount',

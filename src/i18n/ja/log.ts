@@ -3,8 +3,8 @@ import type { Translation } from '../Translation';
 export const log: Translation<'log'> = {
   title: '練習記録',
   addEntry: '練習を記録',
-  empty: 'エクササイズのカードから、最初の練習を記録しましょう。',
-  emptyDescription: 'テンポの伸びと練習時間を振り返れます。',
+  empty: 'エクササイズのカードから、\n最初の練習を記録しましょう。',
+  emptyDescription: 'テンポの伸びがひと目でわかります。',
   openPractice: 'パッド練習を開く',
   unknownExercise: '不明なエクササイズ（{{exerciseId}}）',
   bpmUnit: 'BPM',
@@ -32,8 +32,8 @@ export const log: Translation<'log'> = {
   },
   summary: {
     thisWeek: '今週',
-    streak: '連続',
-    exercises: '練習した種目',
+    streak: '連続日数',
+    exercises: 'エクササイズ',
     minuteUnit: '分',
     hourUnit: '時間',
     dayUnit: '日',
@@ -47,7 +47,7 @@ export const log: Translation<'log'> = {
     chartSummary:
       '最高テンポのグラフです。{{firstDate}}は{{firstBpm}} BPM、{{lastDate}}は{{lastBpm}} BPM、期間中の最高は{{peakBpm}} BPMです',
     singlePointSummary: '最高テンポのグラフです。{{lastDate}}は{{lastBpm}} BPMです',
-    singlePointHint: '2日分の記録があると、推移が線で表示されます。',
+    singlePointHint: '2日分を記録すると、グラフになります。',
     gain: '+{{gain}} BPM',
     gainLabel: 'この期間で{{gain}} BPM上がりました',
     period: '期間',
@@ -59,7 +59,7 @@ export const log: Translation<'log'> = {
     emptyDescription: '記録すると、テンポの推移がグラフになります。',
   },
   picker: {
-    title: '種目を選択',
+    title: 'エクササイズを選択',
     recent: '最近の練習',
     search: '検索',
     searchPlaceholder: '名前か番号',

@@ -12,7 +12,7 @@ export const meter: Translation<'meter'> = {
   },
   signature: {
     title: '拍子',
-    description: '1小節に{{note}}が{{count}}拍',
+    description: '1小節に{{note}}が{{count}}個',
     beatNotes: { '1': '全音符', '2': '2分音符', '4': '4分音符', '8': '8分音符', '16': '16分音符' },
     common: 'よく使う拍子',
     numerator: '拍の数',
@@ -21,7 +21,7 @@ export const meter: Translation<'meter'> = {
   subdivision: {
     title: '音符',
     description: '1拍に{{count}}回鳴らす',
-    descriptionWithFeel: 'ノリの音を含めて1拍に{{noteCount}}回鳴らす',
+    descriptionWithFeel: 'ハネる音を含めて1拍に{{noteCount}}回鳴らす',
     names: {
       none: '{{note}}音符',
       eighth: '{{note}}音符',
@@ -41,14 +41,14 @@ export const meter: Translation<'meter'> = {
     title: '拍の分け方',
     description: 'まとまりの頭にアクセントを付ける',
     custom: 'カスタム',
-    editorHint: '拍をタップして、区切りを付け外しします',
+    editorHint: 'タップした拍の前で区切ります。もう一度タップするとつながります。',
     startAt: '{{beatNumber}}拍目の前で区切る',
   },
   levels: {
     title: '拍の強弱',
     description: 'タップで通常→アクセント→ミュート',
     replacedByPractice: '今はアクセント移動の強弱で鳴ります。',
-    replacedByPolyrhythm: 'ポリリズムでは、Aの数が拍の数と同じときだけ、この強弱で鳴ります。',
+    replacedByPolyrhythm: 'ポリリズムでは、Aの打数が拍の数と同じときだけ、この強弱で鳴ります。',
   },
   summary: { separator: ' ・ ', tempo: '{{bpm}} BPM', nested: '{{outer}}×{{inner}}連符' },
 };

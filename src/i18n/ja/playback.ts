@@ -9,6 +9,6 @@ export const playback: Translation<'playback'> = {
     outputChange: '音の出力先が変わったため、再生を止めました。',
     mediaServicesReset:
       '端末のオーディオが再起動したため、再生を止めました。もう一度スタートしてください。',
-    failure: '音を再生できなかったため、停止しました。もう一度スタートしてください。',
+    failure: '音を出せなかったため、再生を止めました。もう一度スタートしてください。',
   },
 };

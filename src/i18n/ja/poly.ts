@@ -5,8 +5,8 @@ export const poly: Translation<'poly'> = {
     title: 'ポリリズム',
     description: '1小節に{{a}}打と{{b}}打を重ねる',
     common: 'よく使う比率',
-    layerA: 'Aの数',
-    layerB: 'Bの数',
+    layerA: 'Aの打数',
+    layerB: 'Bの打数',
   },
   meter: {
     title: 'ポリメーター',
@@ -14,12 +14,12 @@ export const poly: Translation<'poly'> = {
   },
   modulation: {
     title: 'メトリック・\nモジュレーション',
-    description: '{{barNumber}}小節目から{{bpm}} BPMに切り替える',
+    description: '{{barNumber}}小節目から{{bpm}} BPM',
     outOfRange: '切り替え後のテンポが範囲外です',
     fromNote: '元の音符',
     toNote: '新しい音符',
     noteOption: '{{label}}：{{note}}',
-    afterBars: '切替まで',
+    afterBars: '切り替え前',
     notSaved:
       '{{bpm}} BPMは{{min}}〜{{max}}の範囲外のため、保存できません。別の音符を選んでください。',
     skipped:
@@ -30,7 +30,7 @@ export const poly: Translation<'poly'> = {
     dottedQuarter: '付点4分音符',
     quarter: '4分音符',
     dottedEighth: '付点8分音符',
-    quarterTriplet: '4分3連符',
+    quarterTriplet: '2拍3連符',
     eighth: '8分音符',
     eighthTriplet: '8分3連符',
     sixteenth: '16分音符',

@@ -10,15 +10,14 @@ export const settings: Translation<'settings'> = {
   countInBars: '{{count}}小節',
   countInOffDescription: 'カウントなしで、すぐに始める',
   countInDescription: 'スティック音で{{count}}小節数える',
-  keepAwake: '再生中は画面を消さない',
-  keepAwakeDescription: '自動ロックを止める',
+  keepAwake: '画面を消さない',
+  keepAwakeDescription: '再生中の自動ロックを防ぐ',
   counts: { presets: 'プリセット', favorites: 'お気に入り', log: '練習記録' },
   reset: {
     label: 'すべてのデータを消去',
     description: 'インストール直後の状態に戻す',
-    title: 'すべてのデータを消去しますか？',
-    message:
-      '次のデータと、アプリとメトロノームの設定を端末から消去します。この操作は取り消せません。',
+    title: 'すべて消去しますか？',
+    message: 'すべての設定と、次のデータを消去します。この操作は取り消せません。',
     unreadableWarning: '読み込めなかったデータは件数に含まれませんが、一緒に消去されます。',
     confirm: '消去する',
     done: 'すべてのデータを消去しました',
@@ -26,7 +25,7 @@ export const settings: Translation<'settings'> = {
   },
   about: {
     title: 'Kizamiについて',
-    description: 'バージョン、プライバシー、ライセンス',
+    description: 'プライバシーとライセンス',
     tagline: 'ドラマーのためのメトロノームとパッド練習',
     version: 'バージョン {{version}}',
     privacy: {

@@ -7,8 +7,8 @@ export const sound: Translation<'sound'> = {
     beep: { name: '電子音', description: '輪郭のはっきりした音' },
     cowbell: { name: 'カウベル', description: 'ドラムセットにも埋もれない音' },
     claves: { name: 'クラベス', description: '高く短い、抜けのよい音' },
-    rim: { name: 'リム', description: '音程のない乾いた音' },
-    hiHat: { name: 'ハイハット', description: '歯切れのよいクローズの音' },
+    rim: { name: 'クローズドリム', description: '音程のない乾いた音' },
+    hiHat: { name: 'ハイハット', description: 'タイトで歯切れのよい音' },
   },
   volume: {
     title: '音量',
@@ -16,15 +16,15 @@ export const sound: Translation<'sound'> = {
     channels: { accent: 'アクセント', beat: '通常の拍', sub: '細かい音符' },
     sliderLabel: '{{name}}の音量',
   },
-  phoneHaptics: { title: '本体の振動', description: '拍ごとに振動、アクセントは強く' },
+  phoneHaptics: { title: '本体の振動', description: '拍を振動で伝える' },
   watchHaptics: {
     title: 'ウォッチの振動',
     statuses: {
       notPaired: 'ウォッチが接続されていません',
-      appNotInstalled: 'ウォッチにKizamiを入れてください',
+      appNotInstalled: 'ウォッチにKizamiをインストールしてください',
       unreachable: 'ウォッチでKizamiを開いてください',
-      connected: '接続済み ・ 手首に拍を伝える',
+      connected: '接続済み ・ 拍を振動で伝える',
     },
   },
-  liveStatus: { title: 'ロック画面に表示', description: '再生中のテンポと拍子を表示する' },
+  liveStatus: { title: 'ロック画面に表示', description: 'テンポと拍子を表示する' },
 };

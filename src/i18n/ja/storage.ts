@@ -5,7 +5,7 @@ export const storage: Translation<'storage'> = {
   areaSeparator: '、',
   readFailed: '{{name}}を読み込めませんでした。データは上書きしていません。',
   saveFailed: '保存できませんでした。アプリを閉じると、この変更は失われます。',
-  readFailedTitle: '読み込めない{{name}}があります',
+  readFailedTitle: '{{name}}の読み込みエラー',
   unsavedTitle: '{{name}}を保存できていません',
   causes: {
     unreadable: '端末のストレージにアクセスできません。保存済みのデータには手を加えていません。',
@@ -20,7 +20,7 @@ export const storage: Translation<'storage'> = {
   discard: '破棄',
   discardTitle: '読み込めない{{name}}を破棄しますか？',
   discardMessage:
-    '読み込めなかったデータを端末から削除します。いま表示されている内容は残ります。この操作は取り消せません。',
+    '読み込めなかったデータを端末から削除します。今表示されている内容は残ります。この操作は取り消せません。',
   discardConfirm: '破棄する',
   discarded: '読み込めないデータを破棄しました',
   discardFailed: '破棄できませんでした。端末を再起動して、もう一度お試しください。',
