@@ -50,6 +50,8 @@ export function describeMeter(state: MetronomeState, t: TFunction): string {
   if (grouping.length > 1) labels.push(formatGrouping(grouping));
   if (subdivision === 'nested') labels.push(t('meter.summary.nested', { ...tupletNest }));
   else if (subdivision !== 'none') labels.push(getSubdivisionName(subdivision, den, t));
+  const offBeatCount = state.accents.filter((level) => level === 'off').length;
+  if (offBeatCount > 0) labels.push(t('meter.summary.offBeats', { count: offBeatCount }));
   return joinLabels(labels, t);
 }
 

@@ -41,7 +41,7 @@ describe('acceptance check 4: click drop of 2 bars played and 1 muted', () => {
     const services = await renderSheet('Training', { drop: { playBars: 4, muteBars: 4 } });
     await pressControl('switch', 'Click drop');
     await typeStepperValue('Bars to play', '2');
-    await typeStepperValue('Bars to rest', '1');
+    await typeStepperValue('Bars to mute', '1');
     await pressControl('button', 'Done');
     return services;
   }

@@ -74,6 +74,16 @@ test.describe('in the flam category', () => {
     await expect(page.getByText('Playing · 100 BPM').and(focusedScreenElements)).toBeInViewport();
   });
 
+  test('the now-playing bar leads back to the playing card', async ({ page }) => {
+    await getCard(page, 'Flam Tap').getByRole('button', { name: 'Play' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+
+    await page.getByRole('button', { name: 'Flam Tap' }).click();
+
+    await expect(getCard(page, 'Flam Tap').getByRole('button', { name: 'Stop' })).toBeInViewport();
+  });
+
   test('rotating twice returns to the same card', async ({ page }) => {
     await page.setViewportSize({ width: 844, height: 390 });
     await page.getByRole('button', { name: 'Pataflafla' }).click();

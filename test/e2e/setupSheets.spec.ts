@@ -66,7 +66,7 @@ test('acceptance check 4: bars 3 and 6 are silent while the indicator moves', as
   await openSheet(page, 'Training', { drop: { playBars: 4, muteBars: 4 } });
   await pressControl(page, 'switch', 'Click drop');
   await typeStepperValue(page, 'Bars to play', '2');
-  await typeStepperValue(page, 'Bars to rest', '1');
+  await typeStepperValue(page, 'Bars to mute', '1');
 
   await startFromHome(page);
 

@@ -17,6 +17,7 @@ test.each<[MetronomeOverrides, string]>([
   [{ den: 16, subdivision: 'sixteenth' }, '4/16 · 64th'],
   [{ subdivision: 'quintuplet' }, '4/4 · 16th quintuplet'],
   [{ num: 31, den: 16 }, '31/16 · 2×14 + 3'],
+  [{ accents: ['off', 'normal', 'off', 'normal'] }, '4/4 · 2 beats off'],
   [{ subdivision: 'nested', tupletNest: { outer: 3, inner: 5 } }, '4/4 · 3×5 tuplets'],
 ])('describes the meter of %j as %s', (overrides, expected) => {
   expect(describeMeter(createMetronomeState(overrides), t)).toBe(expected);
@@ -24,7 +25,7 @@ test.each<[MetronomeOverrides, string]>([
 
 test.each<[MetronomeOverrides, string[]]>([
   [{}, []],
-  [{ drop: { on: true }, build: { on: true } }, ['Play 2, rest 1', '120 → 160']],
+  [{ drop: { on: true }, build: { on: true } }, ['Play 2, mute 1', '120 → 160']],
   [{ accentPattern: [true, false, false, true] }, ['Accents']],
   [{ feel: 'swing' }, ['Swing 60%']],
   [{ feel: 'swing', subdivision: 'triplet' }, []],

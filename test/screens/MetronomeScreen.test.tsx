@@ -183,6 +183,16 @@ describe('playback', () => {
     expect(services.audioEngine.getTimeline().getPosition(0).bpm).toBe(130);
   });
 
+  test('is reached again through the now-playing bar', async () => {
+    const { user } = await renderApp();
+    await user.press(getButton('Start'));
+    await openTab('Settings');
+
+    await user.press(getButton(/Playing · 120 BPM/));
+
+    expect(getButton('Tap tempo')).toBeOnTheScreen();
+  });
+
   test('can be stopped from another tab', async () => {
     const { user, services } = await renderApp();
     await user.press(getButton('Start'));

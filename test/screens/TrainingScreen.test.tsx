@@ -16,9 +16,9 @@ describe('click drop', () => {
     await renderTrainingSheet({ drop: { on: true } });
 
     await pressControl('button', 'Decrease Bars to play');
-    await pressControl('button', 'Increase Bars to rest');
+    await pressControl('button', 'Increase Bars to mute');
 
-    expect(screen.getByText('Play 1 bar, rest 2')).toBeOnTheScreen();
+    expect(screen.getByText('Play 1 bar, mute 2')).toBeOnTheScreen();
   });
 
   test('hides its controls when turned off', async () => {

@@ -21,7 +21,7 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
   const contentStyle = [styles.content, paddingStyle, { paddingTop: rowGap }];
 
   const beatSection = (
-    <View style={[styles.beatSection, { gap: rowGap }]}>
+    <View style={{ gap: rowGap, marginBottom: rowGap / 2 }}>
       <HomeHeader />
       <BeatCard width={columnWidth} rowHeight={layout.beatRowHeight} />
     </View>
@@ -30,7 +30,7 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
 
   // The dial keeps its position in the tree in both layouts, so rotating keeps a half-typed tempo.
   return (
-    <View style={styles.columns}>
+    <View style={[styles.columns, { marginVertical: layout.verticalMargin }]}>
       <View style={columnStyle}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -49,10 +49,7 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              contentStyle,
-              areBadgesBelowDial ? styles.centered : styles.spread,
-            ]}
+            contentContainerStyle={[contentStyle, styles.spread]}
           >
             {beatSection}
             <View style={styles.middleSection}>{!areBadgesBelowDial && <TrainerBadges />}</View>
@@ -67,8 +64,6 @@ export const HomeLayout = memo(function HomeLayout(): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   content: { flexGrow: 1 },
-  centered: { justifyContent: 'center' },
   spread: { justifyContent: 'space-between' },
   middleSection: { minHeight: SPACING.lg },
-  beatSection: { marginBottom: SPACING.xs },
 });

@@ -41,7 +41,7 @@ export function SetupCards(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.sm },
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: '100%' },
   card: { flexGrow: 1, justifyContent: 'center' },
 });

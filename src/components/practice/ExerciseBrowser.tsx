@@ -75,7 +75,7 @@ export function ExerciseBrowser({
           <ScrollView
             key={selectedExercise?.id}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.cardPane}
+            contentContainerStyle={[styles.cardPane, !selectedExercise && styles.emptyCardPane]}
           >
             {notice}
             {selectedExercise && <ExerciseCard exercise={selectedExercise} layout={cardLayout} />}
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   list: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
   listHeader: { marginLeft: -SPACING.lg, marginRight: -SPACING.xs },
+  emptyCardPane: { flexGrow: 1, justifyContent: 'center' },
   cardPane: { gap: SPACING.md, padding: CARD_MARGIN },
 });

@@ -11,8 +11,9 @@ import type { Exercise } from '../../types/exercise';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Score } from '../notation/Score';
-import { ExerciseControls } from './ExerciseControls';
 import { ExerciseHeader } from './ExerciseHeader';
+import { ExerciseOptionButtons } from './ExerciseOptionButtons';
+import { ExerciseTransport } from './ExerciseTransport';
 
 const MIN_REGULAR_WIDTH = 330;
 
@@ -30,11 +31,17 @@ export const ExerciseCard = memo(function ExerciseCard({
   const isSwapped = useAppSelector((state) => selectExerciseOptions(state, exercise).isSwapped);
   const cursorTick = useExerciseTick(exercise.id);
   const explanation = <AppText color="textMuted">{exercise.explanation[language]}</AppText>;
+  const isNarrow = scoreWidth < MIN_REGULAR_WIDTH;
+  const transport = <ExerciseTransport exercise={exercise} isNarrow={isNarrow} />;
+  // Four systems fill a phone's screen, so Play goes above the first one.
+  const isTransportFirst = beatsPerSystem === 2;
+  const isExplanationLast = isCompact || isTransportFirst;
 
   return (
     <Card role="group" aria-label={exercise.title[language]} style={styles.card}>
-      <ExerciseHeader exercise={exercise} />
-      {!isCompact && explanation}
+      <ExerciseHeader exercise={exercise} isNarrow={isNarrow} />
+      {!isExplanationLast && explanation}
+      {isTransportFirst && transport}
       <View style={styles.score}>
         <Score
           exercise={exercise}
@@ -44,8 +51,9 @@ export const ExerciseCard = memo(function ExerciseCard({
           cursorTick={isPlaying ? cursorTick : undefined}
         />
       </View>
-      <ExerciseControls exercise={exercise} isNarrow={scoreWidth < MIN_REGULAR_WIDTH} />
-      {isCompact && explanation}
+      {!isTransportFirst && transport}
+      <ExerciseOptionButtons exercise={exercise} isNarrow={isNarrow} />
+      {isExplanationLast && explanation}
     </Card>
   );
 });

@@ -17,9 +17,11 @@ import { SuggestedTempo } from './SuggestedTempo';
 
 interface ExerciseHeaderProps {
   exercise: Exercise;
+  /** Leaves out the tile and uses a smaller title, so that the title fits on one line. */
+  isNarrow: boolean;
 }
 
-export function ExerciseHeader({ exercise }: ExerciseHeaderProps): ReactElement {
+export function ExerciseHeader({ exercise, isNarrow }: ExerciseHeaderProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isLargeText } = useLayout();
@@ -33,9 +35,9 @@ export function ExerciseHeader({ exercise }: ExerciseHeaderProps): ReactElement 
 
   return (
     <View style={styles.header}>
-      {!isLargeText && <Tile content={exercise.order} />}
+      {!isLargeText && !isNarrow && <Tile content={exercise.order} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" maxScale={1.6}>
+        <AppText role="heading" variant={isNarrow ? 'subheading' : 'heading'} maxScale={1.6}>
           {exercise.title[language]}
         </AppText>
         <View style={styles.details}>

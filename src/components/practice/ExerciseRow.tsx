@@ -12,7 +12,7 @@ import { StickingPreview } from '../notation/StickingPreview';
 import { SuggestedTempo } from './SuggestedTempo';
 
 // List widths at the standard text size.
-const MIN_WIDTH_WITH_TILE = 220;
+const MIN_WIDTH_WITH_TILE = 280;
 const MIN_WIDTH_WITH_TEMPO = 340;
 
 interface ExerciseRowProps {

@@ -43,6 +43,7 @@ export function FilterChips({
             label={isNarrow && icon ? '' : label}
             icon={icon}
             textVariant={isNarrow ? 'captionBold' : 'label'}
+            style={isNarrow && styles.narrowChip}
             background="surface"
             isSelected={filter === value}
             onPress={() => onChange(filter)}
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
+  narrowChip: { paddingHorizontal: SPACING.sm },
   largeTextRow: { paddingRight: SPACING.lg },
 });

@@ -19,7 +19,7 @@ export function TempoBuildCard(): ReactElement {
   const startBpm = useMetronomeSelector((state) => state.bpm);
   const build = useMetronomeSelector((state) => state.build);
   const endBarNumber = useMetronomeSelector(getEarlyBuildEndBarNumber);
-  const isDownward = build.targetBpm < startBpm;
+  const isDownward = build.on && build.targetBpm < startBpm;
   const description =
     build.targetBpm === startBpm
       ? t('training.build.atTarget')

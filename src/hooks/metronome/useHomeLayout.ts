@@ -3,6 +3,8 @@ import { SPACING } from '../../constants/theme';
 import { useLayout } from '../useLayout';
 
 const MAX_COMPACT_HEIGHT = 700;
+/** The window height that two columns fill, with the tab bar and safe areas. */
+const FULL_TWO_COLUMN_HEIGHT = 750;
 const MAX_WIDTH = { oneColumn: 820, twoColumns: 1240 };
 
 interface HomeLayout {
@@ -14,6 +16,8 @@ interface HomeLayout {
   /** The margin around and between the columns. */
   gutter: number;
   columnWidth: number;
+  /** Centres two columns in a high window. */
+  verticalMargin: number;
   beatRowHeight: number;
   minDialSize: number;
 }
@@ -36,6 +40,8 @@ export function useHomeLayout(): HomeLayout {
     columnWidth: isTwoColumn
       ? (Math.min(contentWidth, MAX_WIDTH.twoColumns) - 3 * gutter) / 2
       : Math.min(contentWidth, MAX_WIDTH.oneColumn) - 2 * gutter,
+    verticalMargin:
+      isTwoColumn && !isLargeText ? Math.max(0, height - FULL_TWO_COLUMN_HEIGHT) / 2 : 0,
     beatRowHeight: isTablet ? 104 : phoneBeatRowHeight,
     minDialSize: isLargeText && !isCompact ? 250 : 150,
   };

@@ -9,10 +9,7 @@ import type { PlaybackSource } from '../../types/playback';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { commitNumberDraft } from '../../utils/numberDraft';
 
-const LABEL_KEYS = {
-  metronome: { start: 'common.start', stop: 'common.stop' },
-  exercise: { start: 'practice.play', stop: 'practice.stop' },
-} as const;
+const START_LABEL_KEYS = { metronome: 'common.start', exercise: 'practice.play' } as const;
 
 interface TransportButtonProps {
   label: string;
@@ -26,7 +23,6 @@ export function useTransportButton(source: PlaybackSource): TransportButtonProps
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector((state) => isDeepEqual(selectPlaybackSource(state), source));
-  const labelKeys = LABEL_KEYS[source.kind];
 
   function startSource(): void {
     // TalkBack presses a button without the touch-down that commits a typed tempo.
@@ -36,10 +32,15 @@ export function useTransportButton(source: PlaybackSource): TransportButtonProps
 
   return isPlaying
     ? {
-        label: t(labelKeys.stop),
+        label: t('common.stop'),
         icon: 'stop',
         variant: 'stop',
         onPress: () => dispatch(stopPlayback()),
       }
-    : { label: t(labelKeys.start), icon: 'play', variant: 'primary', onPress: startSource };
+    : {
+        label: t(START_LABEL_KEYS[source.kind]),
+        icon: 'play',
+        variant: 'primary',
+        onPress: startSource,
+      };
 }

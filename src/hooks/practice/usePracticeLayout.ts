@@ -13,6 +13,8 @@ const MAX_LIST_WIDTH = 400;
 const MAX_CARD_PANE_WIDTH = 960;
 /** A narrower score is illegible with both bars on one system. */
 const MIN_ONE_SYSTEM_WIDTH = 480;
+/** A wider score has large letters even with a whole bar on each system. */
+const MIN_LARGE_LETTER_WIDTH = 680;
 /** The height that a compact card needs for its title, Play and the safe area. */
 const COMPACT_CONTROLS_HEIGHT = 170;
 
@@ -46,7 +48,7 @@ export function usePracticeLayout(): PracticeLayout {
   const scoreWidth = cardPaneWidth - 2 * (CARD_MARGIN + SCORE_MARGIN);
 
   function getBeatsPerSystem(): BeatsPerSystem {
-    if (!isCompact) return isLargeText ? 2 : 4;
+    if (!isCompact) return isLargeText && scoreWidth < MIN_LARGE_LETTER_WIDTH ? 2 : 4;
     const isTooHigh = getScoreHeight(scoreWidth, 4) > height - COMPACT_CONTROLS_HEIGHT;
     return isTooHigh && scoreWidth >= MIN_ONE_SYSTEM_WIDTH ? 8 : 4;
   }

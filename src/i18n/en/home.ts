@@ -25,9 +25,9 @@ export const home = {
   },
   sheetButtons: { Meter: 'Meter', Training: 'Training', Poly: 'Poly', Sound: 'Sound' },
   badges: {
-    drop: 'Play {{playBars}}, rest {{muteBars}}',
-    dropMutesIn_one: 'Rest in {{count}} bar',
-    dropMutesIn_other: 'Rest in {{count}} bars',
+    drop: 'Play {{playBars}}, mute {{muteBars}}',
+    dropMutesIn_one: 'Mute in {{count}} bar',
+    dropMutesIn_other: 'Mute in {{count}} bars',
     dropReturnsIn_one: 'Back in {{count}} bar',
     dropReturnsIn_other: 'Back in {{count}} bars',
     build: '{{startBpm}} → {{targetBpm}}',

@@ -50,5 +50,11 @@ export const meter = {
     replacedByPolyrhythm:
       'These accents apply to a polyrhythm only when layer A has as many beats as the bar.',
   },
-  summary: { separator: ' · ', tempo: '{{bpm}} BPM', nested: '{{outer}}×{{inner}} tuplets' },
+  summary: {
+    separator: ' · ',
+    tempo: '{{bpm}} BPM',
+    nested: '{{outer}}×{{inner}} tuplets',
+    offBeats_one: '{{count}} beat off',
+    offBeats_other: '{{count}} beats off',
+  },
 };

@@ -5,7 +5,7 @@ export const playback = {
   stopped: {
     interruption: 'Playback stopped for a call or another app.',
     outputChange: 'Playback stopped because the audio output changed.',
-    mediaServicesReset: 'Playback stopped because the phone restarted its audio. Start again.',
+    mediaServicesReset: 'Playback stopped because the device restarted its audio. Start again.',
     failure: 'Playback stopped because the sound could not be played. Start again.',
   },
 };

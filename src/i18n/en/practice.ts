@@ -15,7 +15,6 @@ export const practice = {
   countIn: 'Count-in',
   favorite: 'Favourite',
   play: 'Play',
-  stop: 'Stop',
   click: 'Click',
   swapHands: 'Swap hands',
   logSession: 'Log session',

@@ -3,10 +3,10 @@ export const training = {
   barUnit_other: 'bars',
   drop: {
     title: 'Click drop',
-    description_one: 'Play {{count}} bar, rest {{muteBars}}',
-    description_other: 'Play {{count}} bars, rest {{muteBars}}',
+    description_one: 'Play {{count}} bar, mute {{muteBars}}',
+    description_other: 'Play {{count}} bars, mute {{muteBars}}',
     playBars: 'Bars to play',
-    muteBars: 'Bars to rest',
+    muteBars: 'Bars to mute',
   },
   build: {
     title: 'Tempo build',

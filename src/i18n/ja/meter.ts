@@ -50,5 +50,10 @@ export const meter: Translation<'meter'> = {
     replacedByPractice: '今はアクセント移動の強弱で鳴ります。',
     replacedByPolyrhythm: 'ポリリズムでは、Aの打数が拍の数と同じときだけ、この強弱で鳴ります。',
   },
-  summary: { separator: ' ・ ', tempo: '{{bpm}} BPM', nested: '{{outer}}×{{inner}}連符' },
+  summary: {
+    separator: ' ・ ',
+    tempo: '{{bpm}} BPM',
+    nested: '{{outer}}×{{inner}}連符',
+    offBeats: 'ミュート{{count}}拍',
+  },
 };

@@ -20,7 +20,6 @@ export const practice: Translation<'practice'> = {
   countIn: 'カウント',
   favorite: 'お気に入り',
   play: 'お手本を再生',
-  stop: 'ストップ',
   click: 'クリック',
   swapHands: '左右反転',
   logSession: '練習を記録',

@@ -12,8 +12,7 @@ import { getMinPassageWidth, getStemLength, PASSAGE_LEFT_MARGIN } from './passag
 const MAX_SCALE = 0.62;
 const MIN_READABLE_SCALE = 0.5;
 
-/** Keeps the few notes of a short passage together. */
-const MAX_NOTE_PITCH = 110;
+/** Keeps the few notes of a single beat together. */
 const MAX_BEAT_NOTE_PITCH = 34;
 const VERTICAL_MARGIN = 1;
 /** How far a divider stands from one note to the next: past halfway, to clear a flag. */
@@ -41,7 +40,7 @@ export function selectStripPassage(
 function engraveStrip(passage: GridPassage, width: number): PathShape[] {
   const { notes, isWholeBar, groupStartIndices } = passage;
   const availableWidth = width - PASSAGE_LEFT_MARGIN;
-  const maxWidth = notes.length * (isWholeBar ? MAX_NOTE_PITCH : MAX_BEAT_NOTE_PITCH);
+  const maxWidth = isWholeBar ? availableWidth : notes.length * MAX_BEAT_NOTE_PITCH;
   const passageWidth = Math.min(availableWidth, Math.max(maxWidth, getMinPassageWidth(passage)));
   const startX = PASSAGE_LEFT_MARGIN + (availableWidth - passageWidth) / 2;
 

@@ -5,7 +5,7 @@ import { setWindowSize } from '../../support/setWindowSize';
 
 test.each<[string, string, MetronomeOverrides]>([
   ['Meter & Subdivision', '7/8 · 2+2+3 · 16th', { num: 7, den: 8, subdivision: 'eighth' }],
-  ['Training', 'Play 2, rest 1 · Swing 60%', { drop: { on: true }, feel: 'swing' }],
+  ['Training', 'Play 2, mute 1 · Swing 60%', { drop: { on: true }, feel: 'swing' }],
   ['Training', 'Off', { poly: { mode: 'rhythm' } }],
   ['Poly', 'Poly 4:3 · Modulation', { poly: { mode: 'rhythm' }, modulation: { on: true } }],
   ['Sound & Haptics', 'Cowbell · Phone haptics', { soundSet: 'cowbell', hapticsPhone: true }],

@@ -53,7 +53,7 @@ test('an interruption releases the screen, the session and the live status', () 
 test.each([
   ['interruption', 'Playback stopped for a call or another app.'],
   ['outputChange', 'Playback stopped because the audio output changed.'],
-  ['mediaServicesReset', 'Playback stopped because the phone restarted its audio. Start again.'],
+  ['mediaServicesReset', 'Playback stopped because the device restarted its audio. Start again.'],
 ] as const)('a toast names the reason %s', (reason, message) => {
   const { audioSession, showToast } = startMetronome();
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
+import { useOpenExerciseCard } from '../../../hooks/practice/useOpenExerciseCard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Exercise } from '../../../types/exercise';
 import { Button } from '../../common/Button';
@@ -13,14 +14,7 @@ interface ExerciseActionsProps {
 export function ExerciseActions({ exercise }: ExerciseActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-
-  function openCard(): void {
-    const params = { categoryId: exercise.category, exerciseId: exercise.id };
-    // Replaces the tab's stack, because a category that is already open keeps its scroll position.
-    navigation.navigate('PracticeTab', {
-      state: { routes: [{ name: 'Practice' }, { name: 'Category', params }] },
-    });
-  }
+  const openCard = useOpenExerciseCard();
 
   return (
     <View style={styles.row}>
@@ -28,7 +22,7 @@ export function ExerciseActions({ exercise }: ExerciseActionsProps): ReactElemen
         label={t('log.progress.openCard')}
         icon="musical-notes"
         variant="tonal"
-        onPress={openCard}
+        onPress={() => openCard(exercise)}
         style={styles.button}
       />
       <Button
