@@ -4,7 +4,7 @@ import { useLayout } from '../useLayout';
 
 const MAX_COMPACT_HEIGHT = 700;
 /** The window height that two columns fill, with the tab bar and safe areas. */
-const FULL_TWO_COLUMN_HEIGHT = 750;
+const FULL_TWO_COLUMN_HEIGHT = 780;
 const MAX_WIDTH = { oneColumn: 820, twoColumns: 1240 };
 
 interface HomeLayout {
